@@ -1,0 +1,54 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      roots: [
+        'domain/src',
+        'functions/src',
+        'console/src',
+        'dev',
+        'test/providers',
+      ],
+      testMatch: ['**/*.test.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['src'],
+      testMatch: ['**/*.test.{ts,tsx}'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/app/setup.js',
+      ],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@?firebase|immer|react-redux)/)',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      roots: ['test/functions', 'test/rules'],
+      testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/functions/support/requireEmulators.ts'],
+    },
+  ],
+};
