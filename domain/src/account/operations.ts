@@ -1,0 +1,6 @@
+export const accountOperations = {};
+
+export const ACCOUNT_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

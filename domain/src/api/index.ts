@@ -1,0 +1,5 @@
+export * from './apiError';
+export * from './defineOperation';
+export * from './errorCodes';
+export * from './operations';
+export * from './refusals';

@@ -1,0 +1,6 @@
+export const catalogueOperations = {};
+
+export const CATALOGUE_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

@@ -1,0 +1,3 @@
+export * from './chatCard';
+export * from './models';
+export * from './operations';

@@ -1,0 +1,6 @@
+export const chatOperations = {};
+
+export const CHAT_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

@@ -1,0 +1,6 @@
+export const clubOperations = {};
+
+export const CLUB_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

@@ -1,0 +1,6 @@
+export const subscriptionOperations = {};
+
+export const SUBSCRIPTION_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 500;
+
+const MAX_INSTANT_MS = Date.UTC(2100, 0, 1);
+
+/** Safe as one segment of a Firestore path, which reserves ids that start with `__`. */
+export const documentIdSchema = z.string().regex(/^(?!__)[\w-]{1,200}$/);
+
+/** Chosen by the client and repeated on a retry, so that the operation takes effect once. */
+export const requestIdSchema = z.string().regex(/^(?!__)[\w-]{8,64}$/);
+
+export const instantSchema = z.int().min(0).max(MAX_INSTANT_MS);
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return z.string().trim().min(1, { error: 'required' }).max(maxLength);
+}
+
+/** A missing or blank value becomes `null`. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodType<string | null, string | null | undefined> {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .nullish()
+    .transform(text => (text === '' ? null : (text ?? null)));
+}

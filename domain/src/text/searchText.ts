@@ -1,0 +1,9 @@
+/** Lower-cases `text`, removes its accents, and turns each run of separators into one space. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}

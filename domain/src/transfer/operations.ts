@@ -1,0 +1,6 @@
+export const transferOperations = {};
+
+export const TRANSFER_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

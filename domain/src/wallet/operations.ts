@@ -1,0 +1,6 @@
+export const walletOperations = {};
+
+export const WALLET_ERROR_CODES = {
+  customer: [],
+  agent: [],
+} as const;

@@ -1,0 +1,7 @@
+import type { accountOperations } from '@corsia/domain';
+
+import type { Feature } from '../core/feature';
+
+export const accountFeature: Feature<typeof accountOperations> = {
+  handlers: {},
+};

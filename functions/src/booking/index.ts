@@ -1,0 +1,7 @@
+import type { bookingOperations } from '@corsia/domain';
+
+import type { Feature } from '../core/feature';
+
+export const bookingFeature: Feature<typeof bookingOperations> = {
+  handlers: {},
+};

@@ -1,0 +1,7 @@
+import type { documentsOperations } from '@corsia/domain';
+
+import type { Feature } from '../core/feature';
+
+export const documentsFeature: Feature<typeof documentsOperations> = {
+  handlers: {},
+};

@@ -1,0 +1,5 @@
+import type { Feature } from '../core/feature';
+
+export const notificationsFeature: Feature<Record<string, never>> = {
+  handlers: {},
+};

@@ -1,0 +1,5 @@
+import type { PaymentProvider } from '../../functions/src/providers/paymentProvider';
+
+export function createFakePaymentProvider(): PaymentProvider {
+  return { deleteCustomer: () => Promise.resolve() };
+}
