@@ -1,0 +1,26 @@
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
+
+import { useTheme, type ColorName } from '@/theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Hidden from screen readers: the enclosing control carries the label. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,23 @@
+import { createThemedStyles, radii, sizes } from '@/theme';
+
+export const THUMB_TRAVEL = 20;
+const THUMB_SIZE = 26;
+const TRACK_PADDING = 2;
+
+export const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.full,
+    backgroundColor: colors.switchTrack,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.onInverse,
+    boxShadow: shadows.control,
+  },
+}));

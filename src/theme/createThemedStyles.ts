@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from './ThemeProvider';
+import { themes, type Theme } from './themes';
+
+/** Builds one style sheet per colour scheme and returns the hook that selects the current one. */
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(
+  buildStyles: (
+    theme: Theme,
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
+
+  return function useStyles() {
+    return stylesByScheme[useTheme().scheme];
+  };
+}
