@@ -29,9 +29,11 @@ export interface MapInsets {
 export interface MapViewProps {
   /** Compared by value: the camera moves only when it changes, so a customer's pan is kept. */
   viewport: MapViewport;
+  /** A new value moves the camera back to `viewport`, for a "recentre" button. */
+  viewportRevision?: number;
   markers: MapMarker[];
   accessibilityLabel: string;
-  /** Drawn as a dotted line. */
+  /** Drawn as a dotted arc from each point to the next. */
   route?: Coordinates[];
   /** Points that a header or a panel covers. The viewport is framed in the remainder. */
   insets?: MapInsets;
