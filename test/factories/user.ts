@@ -9,6 +9,7 @@ export function buildUser(overrides = {}) {
     language: 'en',
     identityStatus: 'verified',
     identityRejectReason: null,
+    isLicencePending: false,
     licenceVerified: true,
     licenceNumber: 'MI1234567A',
     licenceExpiresAt: Date.UTC(2040, 0, 1),

@@ -12,7 +12,10 @@ export interface User {
   lastName: string;
   language: Language;
   identityStatus: IdentityStatus;
+  /** Why the latest check was rejected. With `identityStatus: 'verified'`, that check was of a licence. */
   identityRejectReason: string | null;
+  /** A verified customer's licence is under review; `identityStatus` stays `verified` meanwhile. */
+  isLicencePending: boolean;
   licenceVerified: boolean;
   licenceNumber: string | null;
   licenceExpiresAt: number | null;
@@ -34,7 +37,28 @@ export interface Agent {
   createdAt: number;
 }
 
+/** `id` is a keyed hash of the address and the code's purpose. */
+export interface EmailCode {
+  id: string;
+  codeHash: string;
+  remainingAttemptCount: number;
+  resendAt: number;
+  expiresAt: number;
+}
+
+/** The work that remains after an account is deleted. `id` is the customer's former uid. */
+export interface AccountDeletion {
+  id: string;
+  /** `erasing` until the customer's data is gone, then `retaining` while legal records are kept. */
+  stage: 'erasing' | 'retaining';
+  providerCustomerId: string | null;
+  /** When the scheduled job next works on this deletion. */
+  dueAt: number;
+}
+
 export interface AccountCollections {
   users: User;
   agents: Agent;
+  emailCodes: EmailCode;
+  accountDeletions: AccountDeletion;
 }

@@ -13,3 +13,8 @@ export function canRentUntil(user: User, returnAt: number): boolean {
     user.licenceExpiresAt >= returnAt
   );
 }
+
+/** True while a check of the identity, or of the licence alone, awaits its decision. */
+export function hasPendingIdentityCheck(user: User): boolean {
+  return user.identityStatus === 'pending' || user.isLicencePending;
+}
