@@ -50,3 +50,8 @@ export type ChatCard =
       monthlyFeeCents: number;
       months: number;
     };
+
+export interface CardText {
+  title: string;
+  body: string;
+}
