@@ -38,7 +38,7 @@ export function createDatabase(firestore: Firestore): Database {
   ): CollectionReference<Collections[Name]> {
     return firestore
       .collection(name)
-      .withConverter(createDocumentConverter<Collections[Name]>());
+      .withConverter<Collections[Name]>(createDocumentConverter());
   }
 
   return {

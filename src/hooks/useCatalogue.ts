@@ -1,0 +1,31 @@
+import type { Branch, Extra, Vehicle } from '@corsia/domain';
+
+import { type LiveQuery, useLiveQuery } from './useLiveQuery';
+import { useServices } from './useServices';
+
+export function useBranches(): LiveQuery<Branch[]> {
+  const { catalogue } = useServices();
+  return useLiveQuery({
+    queryKey: ['branches'],
+    subscription: catalogue.subscribeToBranches(),
+    isPersisted: true,
+  });
+}
+
+export function useVehicles(): LiveQuery<Vehicle[]> {
+  const { catalogue } = useServices();
+  return useLiveQuery({
+    queryKey: ['vehicles'],
+    subscription: catalogue.subscribeToVehicles(),
+    isPersisted: true,
+  });
+}
+
+export function useExtras(): LiveQuery<Extra[]> {
+  const { catalogue } = useServices();
+  return useLiveQuery({
+    queryKey: ['extras'],
+    subscription: catalogue.subscribeToExtras(),
+    isPersisted: true,
+  });
+}

@@ -1,0 +1,15 @@
+export { default as auth } from './auth.json';
+export { default as bookings } from './bookings.json';
+export { default as chat } from './chat.json';
+export { default as checkout } from './checkout.json';
+export { default as club } from './club.json';
+export { default as common } from './common.json';
+export { default as core } from './core.json';
+export { default as documents } from './documents.json';
+export { default as home } from './home.json';
+export { default as identity } from './identity.json';
+export { default as profile } from './profile.json';
+export { default as rental } from './rental.json';
+export { default as subscription } from './subscription.json';
+export { default as transfer } from './transfer.json';
+export { default as wallet } from './wallet.json';

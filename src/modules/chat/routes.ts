@@ -1,0 +1,7 @@
+import type { ModuleRoutes } from '@/navigation/moduleRoutes';
+
+export type ChatParamList = object;
+
+export const chatRoutes: ModuleRoutes<ChatParamList> = {
+  screens: [],
+};

@@ -1,0 +1,7 @@
+import type { ModuleRoutes } from '@/navigation/moduleRoutes';
+
+export type HomeParamList = object;
+
+export const homeRoutes: ModuleRoutes<HomeParamList> = {
+  screens: [],
+};

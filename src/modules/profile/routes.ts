@@ -1,0 +1,7 @@
+import type { ModuleRoutes } from '@/navigation/moduleRoutes';
+
+export type ProfileParamList = object;
+
+export const profileRoutes: ModuleRoutes<ProfileParamList> = {
+  screens: [],
+};

@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { useAppSelector } from '@/store/hooks';
+import { selectAppearance } from '@/store/preferences.slice';
+import { ThemeProvider } from '@/theme';
+
+import { DependenciesContext } from './dependencies';
+import type { AppRuntime } from './startAppRuntime';
+
+function PreferredThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const appearance = useAppSelector(selectAppearance);
+  return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
+}
+
+export function AppProviders({
+  runtime,
+  children,
+}: PropsWithChildren<{ runtime: AppRuntime }>): ReactElement {
+  return (
+    <DependenciesContext value={runtime.dependencies}>
+      <StoreProvider store={runtime.store}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <PreferredThemeProvider>{children}</PreferredThemeProvider>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </StoreProvider>
+    </DependenciesContext>
+  );
+}

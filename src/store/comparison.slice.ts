@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const comparisonSlice = createSlice({
+  name: 'comparison',
+  initialState: {},
+  reducers: {},
+});

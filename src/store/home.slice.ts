@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const homeSlice = createSlice({
+  name: 'home',
+  initialState: {},
+  reducers: {},
+});

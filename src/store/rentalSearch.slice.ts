@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const rentalSearchSlice = createSlice({
+  name: 'rentalSearch',
+  initialState: {},
+  reducers: {},
+});

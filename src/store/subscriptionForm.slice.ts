@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const subscriptionFormSlice = createSlice({
+  name: 'subscriptionForm',
+  initialState: {},
+  reducers: {},
+});

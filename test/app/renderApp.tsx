@@ -1,0 +1,82 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, render } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from '@/components';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { AppProviders } from '@/providers/AppProviders';
+import { startAppRuntime } from '@/providers/startAppRuntime';
+
+import { createFakeClock } from '../factories/time';
+import { createFakeDevice } from '../fakes/device';
+import { createFakeServices } from './fakeServices';
+
+const runtimes = [];
+
+afterEach(() => {
+  for (const runtime of runtimes.splice(0)) {
+    runtime.stop();
+    runtime.queryClient.clear();
+  }
+});
+
+async function renderInRuntime(
+  element,
+  {
+    user,
+    snapshots,
+    operations,
+    clock = createFakeClock(),
+    actions = [],
+    device = createFakeDevice(),
+  },
+) {
+  const services = createFakeServices({
+    userId: user?.id,
+    snapshots: { ...(user && { subscribeToUser: user }), ...snapshots },
+    operations,
+  });
+  const runtime = await startAppRuntime({ services, device, clock });
+  runtimes.push(runtime);
+  actions.forEach(action => runtime.store.dispatch(action));
+
+  render(
+    <SafeAreaProvider>
+      <AppProviders runtime={runtime}>
+        {element}
+        <ToastHost />
+      </AppProviders>
+    </SafeAreaProvider>,
+  );
+  await act(async () => undefined);
+  return {
+    services,
+    device,
+    clock,
+    store: runtime.store,
+    queryClient: runtime.queryClient,
+  };
+}
+
+/**
+ * Renders the whole app on fakes, with `route` (`{ name, params }`) open above the tabs.
+ * `user` signs that customer in, and `actions` are dispatched to the store first.
+ * For `snapshots` and `operations`, see `createFakeServices`.
+ */
+export function renderApp({ tab, route, ...options } = {}) {
+  const tabsRoute = { name: 'Tabs', params: tab && { screen: tab } };
+  return renderInRuntime(
+    <RootNavigator
+      initialState={{ routes: route ? [tabsRoute, route] : [tabsRoute] }}
+    />,
+    options,
+  );
+}
+
+/** Renders one component with the app's providers. Takes the options of `renderApp`. */
+export function renderWithProviders(element, options = {}) {
+  return renderInRuntime(
+    <NavigationContainer>{element}</NavigationContainer>,
+    options,
+  );
+}
