@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { discountCodeSchema } from '../club/discountCode';
 import { centsSchema } from '../money';
 import { rentalSearchSchema } from '../rental';
 import {
@@ -12,8 +13,10 @@ import {
 } from '../text';
 import { VEHICLE_CLASSES } from '../transfer/models';
 
+export const PAYMENT_WINDOW_MINUTES = 15;
+export const MAX_PENDING_BOOKING_COUNT = 3;
+
 const MAX_EXTRA_COUNT = 20;
-const MAX_DISCOUNT_CODE_LENGTH = 40;
 
 export const paymentChoiceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('saved_card'), savedCardId: documentIdSchema }),
@@ -43,8 +46,9 @@ export const checkoutSchema = z.object({
   trip: tripSelectionSchema,
   payment: paymentChoiceSchema,
   shouldRedeemPoints: z.boolean(),
-  discountCode: createOptionalTextSchema(MAX_DISCOUNT_CODE_LENGTH),
+  discountCode: discountCodeSchema.nullish(),
   /** The amount payable that the customer saw. A different amount is refused. */
   expectedPayableCents: centsSchema,
   language: languageSchema,
 });
+export type Checkout = z.output<typeof checkoutSchema>;

@@ -2,20 +2,30 @@ import type { Branch, Extra, Vehicle } from '../catalogue';
 import type { PriceLine } from '../money';
 import type { Language } from '../text';
 import type { TransferTrip, VehicleClass } from '../transfer';
+import type {
+  CardSummary,
+  ChargeItem,
+  DeclineReason,
+  Payment,
+  PaymentAction,
+  PaymentMethod,
+  PaymentStatus,
+  Refund,
+  Settlement,
+} from './payments';
 
-export type BookingStatus =
-  | 'pending_payment'
-  | 'confirmed'
-  | 'driver_assigned'
-  | 'en_route'
-  | 'arrived'
-  | 'in_progress'
-  | 'completed'
-  | 'cancelled'
-  | 'no_show';
-export type PaymentMethod = 'card' | 'apple_pay' | 'revolut_pay' | 'in_person';
-export type PaymentStatus =
-  'unpaid' | 'authorized' | 'paid' | 'refunded' | 'partially_refunded';
+export const BOOKING_STATUSES = [
+  'pending_payment',
+  'confirmed',
+  'driver_assigned',
+  'en_route',
+  'arrived',
+  'in_progress',
+  'completed',
+  'cancelled',
+  'no_show',
+] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
 export type Actor =
   { role: 'customer' | 'system' } | { role: 'agent'; agentId: string };
@@ -26,28 +36,38 @@ export interface StatusChange {
   actor: Actor;
 }
 
-export type ChargeReason =
-  | 'trip'
-  | 'cancellation_fee'
-  | 'no_show'
-  | 'extra_km'
-  | 'fuel'
-  | 'damage'
-  | 'late_return'
-  | 'fine';
+export type CancellationReason =
+  'customer' | 'agent' | 'flight_cancelled' | 'payment_expired';
 
-/** Money that has moved. Each charge gets an invoice, and each refund a credit note. */
-export interface Settlement {
-  /** Unique within the booking. */
-  id: string;
-  kind: 'charge' | 'refund';
-  method: PaymentMethod;
-  items: { reason: ChargeReason; amountCents: number }[];
-  amountCents: number;
-  settledAt: number;
+export type AttentionReason = 'payment_step_failed' | 'refund_failed';
+
+export type DiscountCode = { code: string; valueCents: number } & (
+  { kind: 'voucher' } | { kind: 'referral'; inviterId: string }
+);
+
+/** Computed from the other fields at each change, so that queries and screens can use them. */
+export interface DerivedBookingFields {
+  /** False once the status is final. Separates Upcoming from Past. */
+  isActive: boolean;
+  /** True after an expiry or a free cancellation. Such a booking does not count as a first booking. */
+  isCancelledForFree: boolean;
+  paymentStatus: PaymentStatus;
+  pendingPaymentAction: PaymentAction | null;
+  /** When the scheduled job next reconciles the booking; `null` when nothing is outstanding. */
+  nextReconciliationAt: number | null;
+  attentionReason: AttentionReason | null;
+  hasUnpaidFee: boolean;
+  /** True while a refund is pending or failed, or an ended booking still holds an authorization. */
+  hasPendingRefund: boolean;
+  /** The customer's points for the trip, net of reversals. */
+  pointsEarned: number;
+  /** The part of `pointsRedeemed` that a cancellation gave back. */
+  pointsReturned: number;
+  /** The inviter's points for this booking, net of reversals. */
+  inviterPoints: number;
 }
 
-interface BookingBase {
+export interface BookingBase extends DerivedBookingFields {
   id: string;
   reference: string;
   userId: string;
@@ -59,8 +79,6 @@ interface BookingBase {
   };
   language: Language;
   status: BookingStatus;
-  /** False once the status is final. Separates Upcoming from Past. */
-  isActive: boolean;
   statusHistory: StatusChange[];
   /** Rises with each change, so that an agent cannot act on an outdated view. */
   revision: number;
@@ -68,21 +86,43 @@ interface BookingBase {
   freeCancellationEndsAt: number;
   priceLines: PriceLine[];
   totalCents: number;
+  /** The applied value of `discountCode`, plus the value of `pointsRedeemed`. */
   discountCents: number;
+  discountCode: DiscountCode | null;
   pointsRedeemed: number;
   paymentMethod: PaymentMethod;
-  paymentStatus: PaymentStatus;
-  card: { brand: string; last4: string } | null;
+  card: CardSummary | null;
   /** When a booking in `pending_payment` is cancelled. */
   paymentExpiresAt: number | null;
   /** The page that the customer must complete, absolute or relative to the Functions origin. */
   paymentPageUrl: string | null;
-  declineReason: string | null;
+  declineReason: DeclineReason | null;
+  /** The request ids of the payment attempts that followed checkout. */
+  retryRequestIds: string[];
+  payments: Payment[];
+  /** The payment whose authorization confirmed the booking. */
+  tripPaymentId: string | null;
+  /** Consecutive failed reconciliations. */
+  paymentFailureCount: number;
+  /** The amount of an authorization that arrived after the expiry, and is voided. */
+  lateAuthorizationCents: number | null;
+  refunds: Refund[];
   settlements: Settlement[];
+  /** Fees and charges that no card covered, until an agent settles them. */
+  owedItems: ChargeItem[];
   contractId: string | null;
   invoiceId: string | null;
   createdAt: number;
   cancelledAt: number | null;
+  cancellationReason: CancellationReason | null;
+  /** The late-cancellation or no-show fee. */
+  feeCents: number;
+}
+
+export interface Handover {
+  odometerKm: number;
+  depositMethod: 'saved_card' | 'desk';
+  isContractSignedOnPaper: boolean;
 }
 
 export interface RentalBooking extends BookingBase {
@@ -93,6 +133,8 @@ export interface RentalBooking extends BookingBase {
   returnBranch: Branch;
   extras: Extra[];
   includedKm: number;
+  handover: Handover | null;
+  returnOdometerKm: number | null;
 }
 
 export interface TransferBooking extends BookingBase {

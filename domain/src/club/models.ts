@@ -9,6 +9,8 @@ export interface PointsEntry {
   delta: number;
   reason: 'trip' | 'referral' | 'redeem' | 'reversal';
   bookingId: string | null;
+  /** The reference of the customer's own booking; `null` for a reward or a friend's booking. */
+  bookingReference: string | null;
   createdAt: number;
 }
 
@@ -36,6 +38,8 @@ export interface Referral {
   id: string;
   inviterId: string;
   inviteeId: string;
+  /** The booking that holds or used the discount; `null` while it can be used again. */
+  bookingId: string | null;
   status: 'signed_up' | 'qualified';
   rewardedAt: number | null;
 }
