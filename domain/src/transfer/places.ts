@@ -1,0 +1,89 @@
+import MiniSearch from 'minisearch';
+
+import { normalizeSearchText } from '../text';
+import type { Address } from './models';
+
+export type PlaceKind =
+  'airport' | 'branch' | 'station' | 'port' | 'landmark' | 'town' | 'street';
+
+export interface AddressSuggestion {
+  kind: PlaceKind;
+  title: string;
+  /** The town or the region that tells homonyms apart. */
+  subtitle: string;
+  address: Address;
+}
+
+export interface Place extends AddressSuggestion {
+  /** Other names: English, German, colloquial, or a code. */
+  aliases: string[];
+  /** Multiplies the text score, so that a city outranks a hamlet of a similar name. */
+  rank: number;
+}
+
+export type PlaceSearch = (query: string) => Place[];
+
+const KIND_KEYWORDS: Partial<Record<PlaceKind, string>> = {
+  airport: 'aeroporto airport terminal di',
+  station: 'stazione station train treno di',
+  port: 'porto port cruise crociere ferry traghetti di',
+};
+
+const MIN_FUZZY_TERM_LENGTH = 4;
+const FUZZY_EDIT_RATIO = 0.25;
+const MAX_EDIT_DISTANCE = 2;
+
+/** True when `query` is the title or an alias of `place`, ignoring case, accents and separators. */
+export function isExactPlaceName(place: Place, query: string): boolean {
+  const normalizedQuery = normalizeSearchText(query);
+  return [place.title, ...place.aliases].some(
+    name => normalizeSearchText(name) === normalizedQuery,
+  );
+}
+
+/**
+ * Indexes `places` for search as you type. Every word of a query must match, by prefix or with a
+ * typo. Exact names come first.
+ */
+export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
+  const index = new MiniSearch({
+    fields: ['names', 'context'],
+    tokenize: text => normalizeSearchText(text).split(' '),
+    searchOptions: {
+      boost: { names: 4 },
+      boostDocument: (placeIndex: number) => places[placeIndex]?.rank ?? 1,
+      combineWith: 'AND',
+      prefix: true,
+      fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && FUZZY_EDIT_RATIO,
+      maxFuzzy: MAX_EDIT_DISTANCE,
+      // A long list of aliases must not lower a place's score.
+      bm25: { k: 0.5, b: 0.3, d: 0.5 },
+    },
+  });
+  index.addAll(
+    places.map(({ kind, title, subtitle, aliases }, placeIndex) => ({
+      id: placeIndex,
+      names: [title, ...aliases].join(' '),
+      context: `${subtitle} ${KIND_KEYWORDS[kind] ?? ''}`,
+    })),
+  );
+
+  return query => {
+    const matches = index
+      .search(query)
+      .flatMap(result => places[Number(result.id)] ?? []);
+    const exactMatches = matches
+      .filter(place => isExactPlaceName(place, query))
+      .sort((first, second) => second.rank - first.rank);
+    return [...new Set([...exactMatches, ...matches])];
+  };
+}
+
+export function convertToSuggestion({
+  kind,
+  title,
+  subtitle,
+  address,
+}: Place): AddressSuggestion {
+  return { kind, title, subtitle, address };
+}
