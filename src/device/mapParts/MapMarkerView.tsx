@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Icon, Text } from '@/components';
 import type { MapMarker } from '../map';
 import { useStyles } from './styles';
 

@@ -72,8 +72,7 @@ function ThemedMapView({
       accessibilityLabel={accessibilityLabel}
       userInterfaceStyle={scheme}
       initialRegion={convertToRegion(bounds)}
-      // Google Maps throws on padding that is set before the map exists.
-      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={{ ...insets, left: 0, right: 0 }}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
