@@ -1,16 +1,12 @@
 import { FUNCTIONS_REGION } from '@corsia/domain';
+import type { FirebaseConfig } from '@/services/firebaseConnection';
 import type settings from './production.json';
 
-export type ProductionSettings = typeof settings;
-
-interface ProductionConnectionConfig {
-  firebaseOptions: { apiKey: string; appId: string; projectId: string };
-  functionsOrigin: string;
-}
+type ProductionSettings = typeof settings;
 
 export function createConnectionConfig(
   values: ProductionSettings,
-): ProductionConnectionConfig {
+): FirebaseConfig {
   const missingNames = Object.entries(values)
     .filter(([, value]) => value.trim() === '')
     .map(([name]) => name);

@@ -20,7 +20,7 @@ export const useStyles = createThemedStyles(({ colors, shadows }) => ({
     marginBottom: LABEL_GAP,
     paddingHorizontal: 10,
     borderRadius: radii.full,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.control,
   },
   origin: {

@@ -1,12 +1,8 @@
+import { MAX_FILE_BYTES } from '@corsia/domain';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 import { Images } from 'react-native-nitro-image';
 import type { Photo, PhotoPicker } from '../photo';
-import {
-  createPhoto,
-  encodePhoto,
-  MAX_PHOTO_BYTES,
-  MAX_SIDE_PIXELS,
-} from './encodePhoto';
+import { createPhoto, encodePhoto, MAX_SIDE_PIXELS } from './encodePhoto';
 
 const JPEG_MIME_TYPES = ['image/jpeg', 'image/jpg'];
 
@@ -20,7 +16,7 @@ async function convertAsset({
     throw new Error('The picked asset has no uri or base64');
   }
   // Encoding a JPEG again would drop the EXIF orientation that the picker keeps on Android.
-  if (JPEG_MIME_TYPES.includes(type) && fileSize < MAX_PHOTO_BYTES) {
+  if (JPEG_MIME_TYPES.includes(type) && fileSize < MAX_FILE_BYTES) {
     return createPhoto(base64);
   }
   return encodePhoto(

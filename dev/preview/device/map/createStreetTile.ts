@@ -36,11 +36,11 @@ export function createStreetTile(palette: MapPalette): HTMLCanvasElement {
   }
 
   context.scale(TILE_PIXEL_RATIO, TILE_PIXEL_RATIO);
-  strokePath(MINOR_STREETS, palette.road, 2);
+  strokePath(MINOR_STREETS, palette.road, 2.5);
   context.fillStyle = palette.park;
   context.fill(new Path2D(PARKS));
-  strokePath(RIVER, palette.water, 10);
-  strokePath(MAIN_STREETS, palette.road, 5);
-  strokePath(AVENUES, palette.road, 6);
+  strokePath(RIVER, palette.water, 14);
+  strokePath(MAIN_STREETS, palette.road, 6.5);
+  strokePath(AVENUES, palette.road, 7.5);
   return tile;
 }

@@ -18,6 +18,8 @@ export interface MapScene {
 const MIN_STREET_SCALE = 160;
 const MIN_TOWN_SCALE = 260;
 const STREET_ROTATION_DEGREES = -11;
+/** Keeps a name whole, and clear of the status bar and the floating buttons. */
+const LABEL_MARGIN = { x: 48, top: 116 };
 const CITY_CLEARANCE = { x: 52, y: 26 };
 const TOWN_CLEARANCE = { x: 130, y: 90 };
 
@@ -46,7 +48,7 @@ function drawStreets(
     throw new Error('streetTile is not a usable pattern');
   }
   // The tile halves at each doubling of the scale, which keeps blocks at a similar size on screen.
-  const zoomLevelScale = 2 ** Math.round(Math.log2(transform.k));
+  const zoomLevelScale = 2 ** Math.ceil(Math.log2(transform.k));
   pattern.setTransform(
     new DOMMatrix()
       .translate(12, -47)
@@ -77,9 +79,13 @@ function drawLabels(context: CanvasRenderingContext2D, scene: MapScene): void {
     const [x, y] = transform.apply([label.x, label.y]);
     const isCity = index < mapData.cities.length;
     const clearance = isCity ? CITY_CLEARANCE : TOWN_CLEARANCE;
-    const isOffscreen = x < 0 || x > width || y < 0 || y > height;
+    const isOutsideMargin =
+      x < LABEL_MARGIN.x ||
+      x > width - LABEL_MARGIN.x ||
+      y < LABEL_MARGIN.top ||
+      y > height;
     if (
-      isOffscreen ||
+      isOutsideMargin ||
       [...markerPoints, ...occupiedPoints].some(
         ([otherX, otherY]) =>
           Math.abs(otherX - x) < clearance.x &&
