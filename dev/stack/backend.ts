@@ -1,0 +1,55 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { initializeDevClock } from '../fakes/devClock';
+import { createSmtpInbox } from '../fakes/smtpInbox';
+import { seedEmulators } from '../seed/seedEmulators';
+import { HOST, PORTS } from './addresses';
+import { SCHEDULED_JOBS_URL } from './controlClient';
+import { createControlServer } from './controlServer';
+import { STACK_DIRECTORY, startEmulators, writeTestProject } from './emulators';
+import { createFunctionsBuildOptions } from './functionsBuild';
+import { assertPortsFree } from './prerequisites';
+import { waitForHttpOk } from './processes';
+
+export const DEV_FUNCTIONS_DIRECTORY = 'dev/functions';
+
+/** High enough that tests never sell out each other's vehicle. */
+const TEST_UNIT_COUNT = 500;
+
+/** Starts the clock, the SMTP inbox, the control server and all three emulators. */
+export async function startBackend(
+  configPath: string,
+  emulatorArgs: string[] = [],
+): Promise<void> {
+  await assertPortsFree({
+    'SMTP inbox': PORTS.smtp,
+    'control server': PORTS.control,
+  });
+  mkdirSync(STACK_DIRECTORY, { recursive: true });
+  initializeDevClock(STACK_DIRECTORY);
+
+  const inbox = createSmtpInbox();
+  inbox.server.listen(PORTS.smtp, HOST);
+  createControlServer(inbox).listen(PORTS.control, HOST);
+
+  await startEmulators(
+    configPath,
+    ['auth', 'firestore', 'functions'],
+    emulatorArgs,
+  );
+  // The CLI keeps running when the Functions fail to load, so only a call proves that they did.
+  await waitForHttpOk(SCHEDULED_JOBS_URL);
+}
+
+/** A seeded backend with its own Functions build. Its scheduled jobs run only on request. */
+export async function startTestBackend(): Promise<void> {
+  await build(
+    createFunctionsBuildOptions(
+      DEV_FUNCTIONS_DIRECTORY,
+      join(STACK_DIRECTORY, DEV_FUNCTIONS_DIRECTORY),
+    ),
+  );
+  await startBackend(writeTestProject());
+  await seedEmulators(TEST_UNIT_COUNT);
+}

@@ -1,0 +1,21 @@
+import type { BuildOptions } from 'esbuild';
+import functionsPackage from '../../functions/package.json';
+
+/** Bundles domain/ and its libraries in. The dependencies of functions/ stay external. */
+export function createFunctionsBuildOptions(
+  sourceDirectory: string,
+  outputDirectory = sourceDirectory,
+): BuildOptions {
+  return {
+    entryPoints: [`${sourceDirectory}/src/index.ts`],
+    outfile: `${outputDirectory}/lib/index.js`,
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+    external: Object.keys(functionsPackage.dependencies),
+    loader: { '.ttf': 'binary' },
+    sourcemap: true,
+    logLevel: 'warning',
+  };
+}
