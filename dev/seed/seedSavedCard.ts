@@ -1,20 +1,18 @@
 import type { SavedCard } from '@corsia/domain';
-import type { Database } from '../../functions/src/core/database';
 
-export async function seedSavedCard(
+import type { Database } from '../../functions/src/core/database';
+import { saveTestCard } from '../../test/fakes/payments/saveTestCard';
+import type { TestCardName } from '../../test/fakes/payments/testCards';
+import { createDevPaymentProvider } from '../fakes/devPaymentProvider';
+
+export function seedSavedCard(
   database: Database,
   userId: string,
+  cardName?: TestCardName,
 ): Promise<SavedCard> {
-  const savedCard: SavedCard = {
-    id: `${userId}-visa`,
+  return saveTestCard(
+    { database, paymentProvider: createDevPaymentProvider() },
     userId,
-    brand: 'visa',
-    last4: '4242',
-    expMonth: 12,
-    expYear: new Date().getFullYear() + 3,
-    isDefault: true,
-    providerRef: `${userId}-visa`,
-  };
-  await database.getReference('savedCards', savedCard.id).set(savedCard);
-  return savedCard;
+    cardName,
+  );
 }

@@ -1,2 +1,6 @@
+export * from './countries';
+export * from './invoiceDetails';
+export * from './invoices';
 export * from './models';
 export * from './operations';
+export * from './vat';

@@ -1,8 +1,9 @@
-export interface SavedCard {
+import type { CardSummary } from '../booking';
+
+/** A copy of what the payment provider holds. `id` is `providerRef`, and `brand` is in lower case. */
+export interface SavedCard extends CardSummary {
   id: string;
   userId: string;
-  brand: string;
-  last4: string;
   expMonth: number;
   expYear: number;
   isDefault: boolean;
