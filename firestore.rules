@@ -60,11 +60,6 @@ service cloud.firestore {
     match /subscriptionRequests/{id} { allow read: if isOwnerOrAgent(); }
     match /vouchers/{id} { allow read: if isOwnerOrAgent(); }
 
-    match /referrals/{inviteeId} {
-      allow read: if isAgent() || isOwner(resource.data.inviterId);
-      allow get: if isOwner(inviteeId);
-    }
-
     // A flight holds no personal data, and the bookings of several customers can track it.
     match /flights/{id} {
       allow read: if isAgent();
@@ -100,19 +95,30 @@ service cloud.firestore {
     }
 
     match /messages/{id} {
-      function isOptionalId(value) {
-        return value == null || (value is string && value.matches('^[A-Za-z0-9_-]{1,200}$'));
+      // The upload of a message's photo uses the message's id as its request id.
+      function hasOwnPhotoOrText(message) {
+        return message.imageFileId == null
+          ? isText(message.body, 1, 4000)
+          : message.imageFileId == request.auth.uid + '-' + id && isText(message.body, 0, 4000);
       }
 
+      function isOwnBooking(bookingId, reference) {
+        let booking = get(/databases/$(database)/documents/bookings/$(bookingId)).data;
+        return booking.userId == request.auth.uid && booking.reference == reference;
+      }
+
+      // The id's form keeps it apart from the ids of the server's messages.
       function isValidNewMessage(message) {
-        return message.keys().hasOnly(['userId', 'author', 'body', 'imageFileId', 'bookingId', 'card', 'sentAt', 'state'])
+        return id.matches('^[A-Za-z0-9]{20}$')
+          && message.keys().hasOnly(['userId', 'author', 'body', 'imageFileId', 'bookingId', 'bookingReference', 'card', 'sentAt', 'state'])
           && message.author == 'user'
           && message.state == 'queued'
           && message.card == null
           && message.sentAt == request.time
-          && isText(message.body, message.imageFileId == null ? 1 : 0, 4000)
-          && isOptionalId(message.imageFileId)
-          && isOptionalId(message.bookingId);
+          && hasOwnPhotoOrText(message)
+          && (message.bookingId == null
+            ? message.bookingReference == null
+            : isOwnBooking(message.bookingId, message.bookingReference));
       }
 
       allow read: if isOwnerOrAgent();
@@ -124,5 +130,6 @@ service cloud.firestore {
     match /agentActions/{id} { allow read: if isAgent(); }
     match /agents/{id} { allow read: if isAgent(); }
     match /inventory/{id} { allow read: if isAgent(); }
+    match /referrals/{id} { allow read: if isAgent(); }
   }
 }

@@ -24,11 +24,9 @@ export const emailCodeSchema = z
   .max(MAX_RAW_CODE_LENGTH)
   .transform(rawCode => rawCode.replace(/[\s-]/g, ''))
   .pipe(
-    z
-      .string()
-      .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), {
-        error: 'code_malformed',
-      }),
+    z.string().regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), {
+      error: 'code_malformed',
+    }),
   );
 
 /** Its output is in E.164. */

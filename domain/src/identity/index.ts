@@ -1,3 +1,4 @@
+export * from './applyDecision';
 export * from './decision';
 export * from './models';
 export * from './operations';

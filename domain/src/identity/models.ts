@@ -20,12 +20,14 @@ export interface IdentityCheck {
   };
   /** The identity is already verified, and the check has only the licence photo. */
   isLicenceOnly: boolean;
-  /** Empty once the photos are deleted. */
+
   photos: { kind: IdentityPhotoKind; fileId: string }[];
   status: Exclude<IdentityStatus, 'none'>;
   rejectReason: string | null;
   createdAt: number;
   decidedAt: number | null;
+  /** Set by the decision. The photos' files are deleted after this instant. */
+  photosExpireAt: number | null;
 }
 
 export interface IdentityCollections {

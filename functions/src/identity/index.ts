@@ -1,7 +1,18 @@
 import type { identityOperations } from '@corsia/domain';
 
 import type { Feature } from '../core/feature';
+import { identityCallback } from './identityCallback';
+import { pollIdentityChecks } from './pollIdentityChecks';
+import { recordIdentityResult } from './recordIdentityResult';
+import { submitIdentityCheck } from './submitIdentityCheck';
 
 export const identityFeature: Feature<typeof identityOperations> = {
-  handlers: {},
+  handlers: { decideIdentityCheck: recordIdentityResult, submitIdentityCheck },
+  endpoints: { identityCallback },
+  jobs: {
+    pollIdentityChecks: {
+      schedule: 'every 15 minutes',
+      run: pollIdentityChecks,
+    },
+  },
 };

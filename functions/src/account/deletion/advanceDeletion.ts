@@ -1,0 +1,104 @@
+import {
+  type AccountDeletion,
+  addRomeCalendarUnits,
+  RECORD_RETENTION_YEARS,
+} from '@corsia/domain';
+
+import type { ServerContext } from '../../core/context';
+import {
+  type Database,
+  deleteDocuments,
+  listDocuments,
+} from '../../core/database';
+import { processEach } from '../../core/processEach';
+import { deleteLogin } from '../logins';
+import { listDeletionPolicies } from './deletionPolicies';
+import { eraseTripRecords } from './eraseTripRecords';
+
+const MONTHS_PER_YEAR = 12;
+const MAX_DELETIONS_PER_RUN = 50;
+
+async function eraseCustomerDocuments(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  for (const [collectionName, policy] of listDeletionPolicies()) {
+    if (policy.action === 'delete_by_id') {
+      await database.getReference(collectionName, userId).delete();
+    } else if (policy.action === 'delete') {
+      for (const ownerField of policy.ownerFields) {
+        await deleteDocuments(
+          database
+            .getCollection(collectionName)
+            .where(ownerField, '==', userId),
+        );
+      }
+    }
+  }
+}
+
+async function eraseRetainedRecords(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  for (const [collectionName, policy] of listDeletionPolicies()) {
+    if (policy.action === 'retain_records') {
+      await deleteDocuments(
+        database.getCollection(collectionName).where('userId', '==', userId),
+      );
+    }
+  }
+}
+
+/** Every step can be repeated, and the deletion's document changes last, so an interruption loses nothing. */
+export async function advanceDeletion(
+  { auth, clock, database, paymentProvider }: ServerContext,
+  deletion: AccountDeletion,
+): Promise<void> {
+  const userId = deletion.id;
+  const reference = database.getReference('accountDeletions', userId);
+
+  if (deletion.stage === 'retaining') {
+    await eraseRetainedRecords(database, userId);
+    await reference.delete();
+    return;
+  }
+
+  await deleteLogin(auth, userId);
+  await eraseCustomerDocuments(database, userId);
+  const hasRetainedRecords = await eraseTripRecords(database, userId);
+  if (deletion.providerCustomerId) {
+    await paymentProvider.deleteCustomer(deletion.providerCustomerId);
+  }
+
+  if (hasRetainedRecords) {
+    const dueAt = addRomeCalendarUnits(
+      clock.getNowMs(),
+      RECORD_RETENTION_YEARS * MONTHS_PER_YEAR,
+      'month',
+    );
+    await reference.set({
+      id: userId,
+      stage: 'retaining',
+      providerCustomerId: null,
+      dueAt,
+    });
+  } else {
+    await reference.delete();
+  }
+}
+
+/** Finishes interrupted deletions, and erases the records whose retention has ended. */
+export async function advanceDueDeletions(
+  context: ServerContext,
+): Promise<void> {
+  const dueDeletions = await listDocuments(
+    context.database
+      .getCollection('accountDeletions')
+      .where('dueAt', '<=', new Date(context.clock.getNowMs()))
+      .limit(MAX_DELETIONS_PER_RUN),
+  );
+  await processEach('advanceDueDeletions', dueDeletions, deletion =>
+    advanceDeletion(context, deletion),
+  );
+}

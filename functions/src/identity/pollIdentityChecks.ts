@@ -1,0 +1,39 @@
+import type { IdentityCheck } from '@corsia/domain';
+
+import type { ServerContext } from '../core/context';
+import { listDocuments } from '../core/database';
+import { processEach } from '../core/processEach';
+import { recordIdentityResult } from './recordIdentityResult';
+
+const MAX_CHECKS_PER_RUN = 100;
+
+async function pollCheck(
+  context: ServerContext,
+  check: IdentityCheck,
+): Promise<void> {
+  const verification = await context.identityService.getStatus(check.id);
+  if (verification.status === 'not_started') {
+    await context.identityService.startVerification(check);
+  } else if (verification.status !== 'pending') {
+    await recordIdentityResult(context, {
+      checkId: check.id,
+      decision: verification,
+    });
+  }
+}
+
+/** Recovers the checks whose start or whose callback was lost. */
+export async function pollIdentityChecks(
+  context: ServerContext,
+): Promise<void> {
+  const pendingChecks = await listDocuments(
+    context.database
+      .getCollection('identityChecks')
+      .where('status', '==', 'pending')
+      .orderBy('createdAt')
+      .limit(MAX_CHECKS_PER_RUN),
+  );
+  await processEach('pollIdentityChecks', pendingChecks, check =>
+    pollCheck(context, check),
+  );
+}
