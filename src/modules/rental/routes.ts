@@ -1,9 +1,22 @@
+import type { VehicleCategory } from '@corsia/domain';
+
 import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
+import { BranchPickerScreen } from './screens/BranchPickerScreen';
+import { RentalCompareScreen } from './screens/RentalCompareScreen';
+import { RentalResultsScreen } from './screens/RentalResultsScreen';
+
 export interface RentalParamList {
-  RentalResults: undefined;
+  BranchPicker: { purpose: 'pickup' | 'return' };
+  RentalResults: { category: VehicleCategory } | undefined;
+  RentalCompare: undefined;
+  RentalDetail: { vehicleId: string };
 }
 
 export const rentalRoutes: ModuleRoutes<RentalParamList> = {
-  screens: [],
+  screens: [
+    { name: 'BranchPicker', getComponent: () => BranchPickerScreen },
+    { name: 'RentalResults', getComponent: () => RentalResultsScreen },
+    { name: 'RentalCompare', getComponent: () => RentalCompareScreen },
+  ],
 };
