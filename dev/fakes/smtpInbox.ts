@@ -28,7 +28,7 @@ export function createSmtpInbox(): SmtpInbox {
           ),
           subject,
           text,
-          html: html === false ? null : html,
+          html: html || null,
         };
         emails = [email, ...emails].slice(0, MAX_EMAIL_COUNT);
         callback();

@@ -1,5 +1,6 @@
-import { DAY_MS, type User } from '@corsia/domain';
+import { DAY_MS, systemClock, type User } from '@corsia/domain';
 import { getAuth } from 'firebase-admin/auth';
+import { grantAgentRole } from '../../functions/src/account/agentRole';
 import { createUser } from '../../functions/src/account/createUser';
 import type { Database } from '../../functions/src/core/database';
 import { TEST_PASSWORD } from './logins';
@@ -38,11 +39,11 @@ export async function seedCustomer(
 
 export async function seedAgent(
   database: Database,
-  { id, email }: Login,
+  login: Login,
 ): Promise<void> {
-  await createLogin({ id, email });
-  await getAuth().setCustomUserClaims(id, { role: 'agent' });
-  await database
-    .getReference('agents', id)
-    .set({ id, email, createdAt: Date.now() });
+  await createLogin(login);
+  await grantAgentRole(
+    { auth: getAuth(), clock: systemClock, database },
+    login.email,
+  );
 }

@@ -33,7 +33,7 @@ body > div[style*='safe-area-inset-top'] {
   position: fixed;
   z-index: 2147483647;
   pointer-events: none;
-  backdrop-filter: blur(8px) grayscale(1) invert(1) contrast(100);
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
 }
 
 .status-bar {

@@ -30,7 +30,9 @@ export async function listAsAgent<Name extends CollectionName>(
   const documents = collection(
     getFirestore((await agentClient).app),
     collectionName,
-  ).withConverter(createDocumentConverter<Collections[Name]>());
+  ).withConverter<Collections[Name]>(
+    createDocumentConverter<Collections[Name]>(),
+  );
   const snapshot = await getDocs(query(documents, ...constraints));
   return snapshot.docs.map(document => document.data());
 }

@@ -14,6 +14,7 @@ import {
   runAllJobs,
   updateClockOffsetMs,
 } from '../../../stack/controlClient';
+import type { PreviewControls } from '../../app/previewControls';
 import { ActionButton } from '../components/ActionButton';
 import type { PanelSection } from '../panelSection';
 import { usePreview } from '../previewContext';
@@ -36,6 +37,16 @@ async function fetchNowMs(): Promise<number> {
   return (await fetchClockOffsetMs()) + Date.now();
 }
 
+async function changeClock(
+  controls: PreviewControls,
+  getTargetMs: (nowMs: number) => number,
+): Promise<void> {
+  const offsetMs = getTargetMs(await fetchNowMs()) - Date.now();
+  await updateClockOffsetMs(offsetMs);
+  controls.setClockOffsetMs(offsetMs);
+  await runAllJobs();
+}
+
 function ClockSettings(): ReactElement {
   const { controls } = usePreview();
   const { data: nowMs } = useQuery({
@@ -43,15 +54,6 @@ function ClockSettings(): ReactElement {
     queryFn: fetchNowMs,
     refetchInterval: SECOND_MS,
   });
-
-  async function changeClock(
-    getTargetMs: (nowMs: number) => number,
-  ): Promise<void> {
-    const offsetMs = getTargetMs(await fetchNowMs()) - Date.now();
-    await updateClockOffsetMs(offsetMs);
-    controls.setClockOffsetMs(offsetMs);
-    await runAllJobs();
-  }
 
   return (
     <>
@@ -69,7 +71,7 @@ function ClockSettings(): ReactElement {
           <ActionButton
             key={label}
             label={label}
-            onPress={() => changeClock(getTargetMs)}
+            onPress={() => changeClock(controls, getTargetMs)}
           />
         ))}
       </div>
