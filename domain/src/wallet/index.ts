@@ -1,3 +1,4 @@
 export * from './cards';
 export * from './models';
 export * from './operations';
+export * from './rentalCard';

@@ -1,7 +1,10 @@
 import type { walletOperations } from '@corsia/domain';
 
 import type { Feature } from '../core/feature';
+import { deleteSavedCard } from './deleteSavedCard';
+import { setDefaultCard } from './setDefaultCard';
+import { startCardSetup } from './startCardSetup';
 
 export const walletFeature: Feature<typeof walletOperations> = {
-  handlers: {},
+  handlers: { deleteSavedCard, setDefaultCard, startCardSetup },
 };
