@@ -25,6 +25,11 @@ export const paymentChoiceSchema = z.discriminatedUnion('kind', [
 ]);
 export type PaymentChoice = z.infer<typeof paymentChoiceSchema>;
 
+export const driverDetailsSchema = z.object({
+  passengerName: createOptionalTextSchema(MAX_NAME_LENGTH),
+  driverNote: createOptionalTextSchema(MAX_NOTE_LENGTH),
+});
+
 export const tripSelectionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('rental'),
@@ -32,12 +37,10 @@ export const tripSelectionSchema = z.discriminatedUnion('type', [
     vehicleId: documentIdSchema,
     extraIds: z.array(documentIdSchema).max(MAX_EXTRA_COUNT),
   }),
-  z.object({
+  driverDetailsSchema.extend({
     type: z.literal('transfer'),
     quoteId: documentIdSchema,
     vehicleClass: z.enum(VEHICLE_CLASSES),
-    passengerName: createOptionalTextSchema(MAX_NAME_LENGTH),
-    driverNote: createOptionalTextSchema(MAX_NOTE_LENGTH),
   }),
 ]);
 

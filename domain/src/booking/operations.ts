@@ -108,7 +108,6 @@ export const BOOKING_ERROR_CODES = {
     'pay_in_person_unavailable',
     'payment_expired',
     'price_changed',
-    'profile_incomplete',
     'quote_already_used',
     'quote_expired',
     'saved_card_missing',

@@ -27,6 +27,8 @@ export interface Reward {
 export interface Voucher {
   id: string;
   userId: string;
+  /** The `redeemReward` request that issued it, so that a repeated request issues no other. */
+  requestId: string;
   valueCents: number;
   /** The booking that holds or used the voucher; `null` while it is available. */
   bookingId: string | null;

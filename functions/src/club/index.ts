@@ -1,7 +1,9 @@
 import type { clubOperations } from '@corsia/domain';
 
 import type { Feature } from '../core/feature';
+import { redeemReward } from './redeemReward';
+import { validateDiscountCode } from './validateDiscountCode';
 
 export const clubFeature: Feature<typeof clubOperations> = {
-  handlers: {},
+  handlers: { redeemReward, validateDiscountCode },
 };

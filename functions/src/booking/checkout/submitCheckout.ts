@@ -1,0 +1,172 @@
+import { createHash } from 'node:crypto';
+
+import {
+  ApiError,
+  type Booking,
+  calculateDiscount,
+  type Checkout,
+  type Discount,
+  type DiscountCode,
+  isProfileComplete,
+  MAX_PENDING_BOOKING_COUNT,
+} from '@corsia/domain';
+
+import { addPoints } from '../../club/addPoints';
+import { claimDiscountCode, readDiscountCode } from '../../club/discountCodes';
+import type { CustomerContext } from '../../core/context';
+import { requireData } from '../../core/database';
+import { reconcileBooking } from '../reconcilePayment';
+import { deriveBooking } from '../state/deriveBooking';
+import {
+  createCustomerOrigin,
+  startPaymentAttempt,
+} from '../state/transitions';
+import { createPendingBooking } from './createPendingBooking';
+import { readPaymentSource } from './paymentSource';
+import type { CheckoutScope } from './preparedTrip';
+import { prepareRental } from './prepareRental';
+import { prepareTransfer } from './prepareTransfer';
+
+const BOOKING_ID_LENGTH = 24;
+
+/** A repeated request addresses the same document, so it cannot book twice. */
+function getBookingId(userId: string, requestId: string): string {
+  return createHash('sha256')
+    .update(`${userId}:${requestId}`)
+    .digest('hex')
+    .slice(0, BOOKING_ID_LENGTH);
+}
+
+async function assertBelowPendingLimit({
+  database,
+  transaction,
+  user,
+}: CheckoutScope): Promise<void> {
+  const pendingBookings = await transaction.get(
+    database
+      .getCollection('bookings')
+      .where('userId', '==', user.id)
+      .where('status', '==', 'pending_payment')
+      .select()
+      .limit(MAX_PENDING_BOOKING_COUNT),
+  );
+  if (pendingBookings.size >= MAX_PENDING_BOOKING_COUNT) {
+    throw new ApiError(
+      'too_many_pending_bookings',
+      `user ${user.id} has ${MAX_PENDING_BOOKING_COUNT} bookings in pending_payment`,
+      { limit: MAX_PENDING_BOOKING_COUNT },
+    );
+  }
+}
+
+function calculateExpectedDiscount(
+  { user }: CheckoutScope,
+  { shouldRedeemPoints, expectedPayableCents }: Checkout,
+  totalCents: number,
+  discountCode: DiscountCode | null,
+): Discount {
+  const discount = calculateDiscount({
+    totalCents,
+    codeValueCents: discountCode?.valueCents ?? 0,
+    availablePoints: shouldRedeemPoints ? user.pointsBalance : 0,
+  });
+  const { payableCents } = discount;
+  if (payableCents !== expectedPayableCents) {
+    throw new ApiError(
+      'price_changed',
+      `expectedPayableCents is ${expectedPayableCents}, but ${payableCents} is payable`,
+      { totalCents, payableCents },
+    );
+  }
+  return discount;
+}
+
+function claimDiscount(
+  { database, transaction, user, bookingId, nowMs }: CheckoutScope,
+  { discountCode, pointsRedeemed, reference }: Booking,
+): void {
+  if (discountCode) {
+    claimDiscountCode(database, transaction, discountCode, {
+      userId: user.id,
+      bookingId,
+    });
+  }
+  if (pointsRedeemed > 0) {
+    addPoints(database, transaction, user, {
+      delta: -pointsRedeemed,
+      reason: 'redeem',
+      affectsTier: false,
+      bookingId,
+      bookingReference: reference,
+      createdAt: nowMs,
+    });
+  }
+}
+
+async function insertBooking(
+  scope: CheckoutScope,
+  checkout: Checkout,
+): Promise<Booking> {
+  const { database, transaction, user, bookingId, nowMs } = scope;
+  const { trip, payment, language } = checkout;
+  if (!isProfileComplete(user)) {
+    throw new ApiError(
+      'profile_incomplete',
+      `user ${user.id} has no name or phone`,
+    );
+  }
+
+  const [preparedTrip, source, discountCode] = await Promise.all([
+    trip.type === 'rental'
+      ? prepareRental(scope, trip)
+      : prepareTransfer(scope, trip),
+    readPaymentSource(database, transaction, user, trip.type, payment),
+    checkout.discountCode
+      ? readDiscountCode(database, transaction, user, checkout.discountCode)
+      : null,
+    assertBelowPendingLimit(scope),
+  ]);
+  const { discountCents, pointsRedeemed } = calculateExpectedDiscount(
+    scope,
+    checkout,
+    preparedTrip.fields.totalCents,
+    discountCode,
+  );
+  const pendingBooking = createPendingBooking(scope, preparedTrip.fields, {
+    language,
+    discountCents,
+    discountCode,
+    pointsRedeemed,
+  });
+  const booking = deriveBooking(
+    startPaymentAttempt(pendingBooking, source, createCustomerOrigin(nowMs)),
+    nowMs,
+  );
+
+  preparedTrip.reserve();
+  claimDiscount(scope, booking);
+  transaction.create(database.getReference('bookings', bookingId), booking);
+  return booking;
+}
+
+export async function submitCheckout(
+  context: CustomerContext,
+  checkout: Checkout,
+): Promise<Booking> {
+  const { clock, database } = context;
+  const bookingId = getBookingId(context.user.id, checkout.requestId);
+
+  const booking = await database.runTransaction(async transaction => {
+    const [bookingSnapshot, userSnapshot] = await Promise.all([
+      transaction.get(database.getReference('bookings', bookingId)),
+      transaction.get(database.getReference('users', context.user.id)),
+    ]);
+    const user = requireData(userSnapshot);
+    const nowMs = clock.getNowMs();
+    return (
+      bookingSnapshot.data() ??
+      insertBooking({ database, transaction, user, bookingId, nowMs }, checkout)
+    );
+  });
+  return reconcileBooking(context, booking);
+}

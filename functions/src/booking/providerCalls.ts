@@ -1,0 +1,214 @@
+import {
+  type Booking,
+  MINUTE_MS,
+  type Payment,
+  type PaymentAction,
+  type Refund,
+  sumAmounts,
+} from '@corsia/domain';
+
+import type { ServerContext } from '../core/context';
+import { requireData } from '../core/database';
+import {
+  type PaymentIntent,
+  PaymentProviderError,
+} from '../providers/paymentProvider';
+import { ensureProviderCustomer } from '../wallet/ensureProviderCustomer';
+import { createPaymentPageUrl } from '../wallet/paymentSession';
+import { syncSavedCards } from '../wallet/syncSavedCards';
+import { applyIntent } from './state/applyIntent';
+import { requirePayment } from './state/payments';
+import { applyRefundResult, requireRefund } from './state/refunds';
+
+/** Applies a provider's reply to the booking as it is by then, which may differ from before the call. */
+export type BookingUpdate = (booking: Booking, nowMs: number) => Booking;
+
+const MIN_INTENT_LIFETIME_MS = 5 * MINUTE_MS;
+
+function isRejection(error: unknown): boolean {
+  return error instanceof PaymentProviderError && error.kind === 'rejected';
+}
+
+function requireIntentId({ id, intentId }: Payment): string {
+  if (intentId === null) {
+    throw new Error(`payment ${id} has no intentId`);
+  }
+  return intentId;
+}
+
+function createIntentUpdate(
+  { settings }: ServerContext,
+  { id: paymentId, method, shouldSaveCard }: Payment,
+  intent: PaymentIntent,
+): BookingUpdate {
+  return (booking, nowMs) => {
+    const pageUrl = createPaymentPageUrl(settings, {
+      intentId: intent.id,
+      method,
+      shouldSaveCard,
+      language: booking.language,
+    });
+    return applyIntent(booking, { paymentId, intent, pageUrl }, nowMs);
+  };
+}
+
+async function createIntent(
+  context: ServerContext,
+  booking: Booking,
+  payment: Payment,
+): Promise<PaymentIntent> {
+  const { clock, database, paymentProvider } = context;
+  const reference = `${booking.id}_${payment.id}`;
+  const earlierIntent =
+    booking.paymentFailureCount > 0
+      ? await paymentProvider.findIntent(reference)
+      : null;
+  if (earlierIntent) {
+    return earlierIntent;
+  }
+
+  const user = requireData(
+    await database.getReference('users', booking.userId).get(),
+  );
+  return paymentProvider.createIntent({
+    reference,
+    userId: booking.userId,
+    bookingId: booking.id,
+    providerCustomerId: await ensureProviderCustomer(context, user),
+    purpose: payment.purpose,
+    amountCents: payment.amountCents,
+    method: payment.method,
+    description: `Corsia ${booking.reference}`,
+    expiresInMs: Math.max(
+      MIN_INTENT_LIFETIME_MS,
+      (booking.paymentExpiresAt ?? 0) - clock.getNowMs(),
+    ),
+    rentalPeriod:
+      booking.type === 'rental'
+        ? { pickupAt: booking.pickupAt, returnAt: booking.returnAt }
+        : null,
+  });
+}
+
+/** A rejection means that the intent is in another state, as after a parallel call or a lapse. */
+async function readIntentAfterRejection(
+  { paymentProvider }: ServerContext,
+  intentId: string,
+  error: unknown,
+): Promise<PaymentIntent> {
+  if (!isRejection(error)) {
+    throw error;
+  }
+  return paymentProvider.getStatus(intentId);
+}
+
+async function confirmIntent(
+  context: ServerContext,
+  payment: Payment,
+): Promise<PaymentIntent> {
+  const { id, cardProviderRef, purpose } = payment;
+  if (cardProviderRef === null) {
+    throw new Error(`payment ${id} has no cardProviderRef`);
+  }
+  const intentId = requireIntentId(payment);
+  try {
+    return await context.paymentProvider.confirmIntent(intentId, {
+      providerRef: cardProviderRef,
+      initiator: purpose === 'trip' ? 'customer' : 'merchant',
+    });
+  } catch (error) {
+    const intent = await readIntentAfterRejection(context, intentId, error);
+    // The intent can still be paid, so it was the card that the provider rejected.
+    return intent.state === 'pending'
+      ? { ...intent, state: 'declined', declineReason: 'invalid_card' }
+      : intent;
+  }
+}
+
+function runIntentAction(
+  context: ServerContext,
+  booking: Booking,
+  payment: Payment,
+  action: Exclude<PaymentAction, { kind: 'refund' }>,
+): Promise<PaymentIntent> {
+  const { paymentProvider } = context;
+  switch (action.kind) {
+    case 'create':
+      return createIntent(context, booking, payment);
+    case 'confirm':
+      return confirmIntent(context, payment);
+    case 'void':
+      return paymentProvider.cancelIntent(requireIntentId(payment));
+    case 'capture': {
+      const intentId = requireIntentId(payment);
+      return paymentProvider
+        .capturePayment(intentId, sumAmounts(action.items))
+        .catch((error: unknown) =>
+          readIntentAfterRejection(context, intentId, error),
+        );
+    }
+  }
+}
+
+async function submitRefund(
+  { paymentProvider }: ServerContext,
+  { id: bookingId }: Booking,
+  payment: Payment,
+  refund: Refund,
+): Promise<BookingUpdate> {
+  const result = await paymentProvider
+    .refundPayment(requireIntentId(payment), {
+      reference: `${bookingId}_${refund.id}_${refund.attemptNumber}`,
+      amountCents: refund.amountCents,
+    })
+    .catch((error: unknown) => {
+      if (!isRejection(error)) {
+        throw error;
+      }
+      return { id: null, state: 'failed' as const };
+    });
+  return (booking, nowMs) => applyRefundResult(booking, refund, result, nowMs);
+}
+
+export async function runPaymentAction(
+  context: ServerContext,
+  booking: Booking,
+  action: PaymentAction,
+): Promise<BookingUpdate> {
+  if (action.kind === 'refund') {
+    const refund = requireRefund(booking, action.refundId);
+    const charge = requirePayment(booking, refund.settlementId);
+    return submitRefund(context, booking, charge, refund);
+  }
+  const payment = requirePayment(booking, action.paymentId);
+  const intent = await runIntentAction(context, booking, payment, action);
+  return createIntentUpdate(context, payment, intent);
+}
+
+/** Reads each payment and refund whose state can change with no call of ours. */
+export async function readProviderUpdates(
+  context: ServerContext,
+  { payments, refunds, userId }: Booking,
+): Promise<BookingUpdate[]> {
+  const { paymentProvider } = context;
+  const updates: BookingUpdate[] = [];
+
+  for (const payment of payments) {
+    if (payment.status === 'open' && payment.intentId !== null) {
+      const intent = await paymentProvider.getStatus(payment.intentId);
+      if (intent.state === 'authorized' && payment.shouldSaveCard) {
+        await syncSavedCards(context, userId);
+      }
+      updates.push(createIntentUpdate(context, payment, intent));
+    }
+  }
+  for (const refund of refunds) {
+    if (refund.status === 'pending' && refund.providerRefundId !== null) {
+      const result = await paymentProvider.getRefund(refund.providerRefundId);
+      updates.push((booking, nowMs) =>
+        applyRefundResult(booking, refund, result, nowMs),
+      );
+    }
+  }
+  return updates;
+}

@@ -1,0 +1,128 @@
+import {
+  ApiError,
+  type DiscountCode,
+  REFERRAL_DISCOUNT_CENTS,
+  type User,
+  type Voucher,
+} from '@corsia/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { type Database, listDocuments } from '../core/database';
+
+/** Any other character cannot be part of a code, or of a document id. */
+const CODE_PATTERN = /^[A-Z0-9]+$/;
+
+function createUnknownCodeError(): ApiError {
+  return new ApiError(
+    'discount_code_unknown',
+    'code is neither a voucher of the customer nor a referral code',
+  );
+}
+
+function convertVoucher(voucher: Voucher, user: User): DiscountCode {
+  if (voucher.userId !== user.id) {
+    throw createUnknownCodeError();
+  }
+  if (voucher.bookingId !== null) {
+    throw new ApiError(
+      'discount_code_used',
+      `the voucher belongs to booking ${voucher.bookingId}`,
+    );
+  }
+  return { kind: 'voucher', code: voucher.id, valueCents: voucher.valueCents };
+}
+
+async function assertCanBeReferred(
+  database: Database,
+  transaction: Transaction,
+  user: User,
+  inviter: User,
+): Promise<void> {
+  if (inviter.id === user.id) {
+    throw new ApiError('own_referral_code', `user ${user.id} owns the code`);
+  }
+  if (user.referredBy !== null && user.referredBy !== inviter.id) {
+    throw new ApiError(
+      'already_referred',
+      `user ${user.id} has another inviter`,
+    );
+  }
+  const [earlierBooking] = await listDocuments(
+    database
+      .getCollection('bookings')
+      .where('userId', '==', user.id)
+      .where('isCancelledForFree', '==', false)
+      .limit(1),
+    transaction,
+  );
+  if (earlierBooking) {
+    const referralReference = database.getReference('referrals', user.id);
+    const referral = (await transaction.get(referralReference)).data();
+    throw new ApiError(
+      referral?.bookingId ? 'discount_code_used' : 'not_first_booking',
+      `user ${user.id} already has booking ${earlierBooking.id}`,
+    );
+  }
+}
+
+/** Resolves a normalized `code` to the discount that `user` may take, or throws the refusal. */
+export async function readDiscountCode(
+  database: Database,
+  transaction: Transaction,
+  user: User,
+  code: string,
+): Promise<DiscountCode> {
+  if (!CODE_PATTERN.test(code)) {
+    throw createUnknownCodeError();
+  }
+  const [voucherSnapshot, [inviter]] = await Promise.all([
+    transaction.get(database.getReference('vouchers', code)),
+    listDocuments(
+      database
+        .getCollection('users')
+        .where('referralCode', '==', code)
+        .limit(1),
+    ),
+  ]);
+
+  const voucher = voucherSnapshot.data();
+  if (voucher) {
+    return convertVoucher(voucher, user);
+  }
+  if (!inviter) {
+    throw createUnknownCodeError();
+  }
+  await assertCanBeReferred(database, transaction, user, inviter);
+  return {
+    kind: 'referral',
+    code,
+    valueCents: REFERRAL_DISCOUNT_CENTS,
+    inviterId: inviter.id,
+  };
+}
+
+/** `discountCode` must come from `readDiscountCode` in the same transaction. */
+export function claimDiscountCode(
+  database: Database,
+  transaction: Transaction,
+  discountCode: DiscountCode,
+  { userId, bookingId }: { userId: string; bookingId: string },
+): void {
+  if (discountCode.kind === 'voucher') {
+    transaction.update(database.getReference('vouchers', discountCode.code), {
+      bookingId,
+    });
+    return;
+  }
+  transaction.set(database.getReference('referrals', userId), {
+    id: userId,
+    inviterId: discountCode.inviterId,
+    inviteeId: userId,
+    bookingId,
+    status: 'signed_up',
+    rewardedAt: null,
+  });
+  transaction.update(database.getReference('users', userId), {
+    referredBy: discountCode.inviterId,
+  });
+}
