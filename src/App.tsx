@@ -9,6 +9,7 @@ import {
 import { ErrorBoundary, ToastHost } from '@/components';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { AppProviders } from '@/providers/AppProviders';
+import { BackgroundTasks } from '@/providers/BackgroundTasks';
 import type { AppDependencies } from '@/providers/dependencies';
 import { type AppRuntime, startAppRuntime } from '@/providers/startAppRuntime';
 
@@ -38,6 +39,7 @@ export function App(dependencies: AppDependencies): ReactElement {
           <AppProviders runtime={runtime}>
             <ErrorBoundary>
               <RootNavigator />
+              <BackgroundTasks />
             </ErrorBoundary>
             <ToastHost />
           </AppProviders>

@@ -47,6 +47,7 @@ export {
 } from './SegmentedControl/SegmentedControl';
 export { ListSkeleton } from './Skeleton/ListSkeleton';
 export { Skeleton } from './Skeleton/Skeleton';
+export { StaleDataBanner } from './StaleDataBanner/StaleDataBanner';
 export { Stepper } from './Stepper/Stepper';
 export { Switch } from './Switch/Switch';
 export { createTabIcon, TabBar } from './TabBar/TabBar';

@@ -1,4 +1,3 @@
-import { ApiError, SECOND_MS } from '@corsia/domain';
 import {
   hashKey,
   type QueryKey,
@@ -10,17 +9,16 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import type { Subscription } from '@/services/subscriptions';
 
+import { superviseListener } from './superviseListener';
 import { useIsOnline } from './useIsOnline';
 import { useServerClock } from './useServerClock';
-
-const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface LiveQuery<Data> {
   data: Data | undefined;
   error: Error | null;
   /** True when `data` may be outdated, because the phone is offline or the listener has failed. */
   isStale: boolean;
-  /** When the server last confirmed `data`. */
+  /** When `data` was last known to be current. */
   updatedAt: number;
   refetch: () => void;
 }
@@ -54,50 +52,17 @@ export function useLiveQuery<Data>({
     gcTime: Infinity,
   });
 
-  const startListener = useEffectEvent((): (() => void) | undefined => {
-    if (!subscription) {
-      return undefined;
-    }
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const startTimeout = (): void => {
-      timeoutId ??= setTimeout(
-        () =>
-          setError(
-            new ApiError(
-              'server_unreachable',
-              `no snapshot within ${CONNECTION_TIMEOUT_MS} ms`,
-            ),
-          ),
-        CONNECTION_TIMEOUT_MS,
-      );
-    };
-    const cancelTimeout = (): void => {
-      clearTimeout(timeoutId);
-      timeoutId = undefined;
-    };
-
-    startTimeout();
-    const unsubscribe = subscription({
-      onData: confirmedData => {
-        cancelTimeout();
-        setError(null);
-        queryClient.setQueryData<Data>(queryKey, confirmedData, {
-          updatedAt: clock.getNowMs(),
-        });
-      },
-      onDisconnect: startTimeout,
-      onError: listenerError => {
-        cancelTimeout();
-        setError(listenerError);
-      },
-    });
-
-    return () => {
-      cancelTimeout();
-      unsubscribe();
-      setError(null);
-    };
-  });
+  const startListener = useEffectEvent((): (() => void) | undefined =>
+    subscription
+      ? superviseListener(subscription, {
+          onCurrentData: currentData =>
+            queryClient.setQueryData<Data>(queryKey, currentData, {
+              updatedAt: clock.getNowMs(),
+            }),
+          onErrorChange: setError,
+        })
+      : undefined,
+  );
 
   const queryHash = hashKey(queryKey);
   const isEnabled = subscription !== null;

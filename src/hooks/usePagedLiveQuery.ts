@@ -20,6 +20,23 @@ interface PagedLiveQueryOptions<Item> {
   ) => Subscription<Item[]>;
 }
 
+interface LoadedPages<Item> {
+  items: Item[];
+  hasMore: boolean;
+}
+
+function subscribeToPages<Item>(
+  subscription: Subscription<Item[]>,
+  maxCount: number,
+): Subscription<LoadedPages<Item>> {
+  return observer =>
+    subscription({
+      ...observer,
+      onData: items =>
+        observer.onData({ items, hasMore: items.length >= maxCount }),
+    });
+}
+
 /** A customer's list, live for as many pages as were loaded. Its first page is readable offline. */
 export function usePagedLiveQuery<Item>({
   queryKey,
@@ -37,20 +54,29 @@ export function usePagedLiveQuery<Item>({
   const allPages = useUserLiveQuery({
     queryKey: [...queryKey, 'allPages'],
     createSubscription: userId =>
-      isExtended ? createSubscription(userId, maxCount) : null,
+      isExtended
+        ? subscribeToPages(createSubscription(userId, maxCount), maxCount)
+        : null,
     subscriptionKey: maxCount,
   });
 
-  const query = isExtended && allPages.data ? allPages : firstPage;
-  const loadedCount = query.data?.length ?? 0;
+  const loadedPages = isExtended ? allPages.data : undefined;
+  const items = loadedPages?.items ?? firstPage.data;
+  const loadedCount = items?.length ?? 0;
+  const hasMore = loadedPages?.hasMore ?? loadedCount >= pageSize;
 
   return {
-    ...query,
-    hasMore:
-      loadedCount >= Math.max(pageSize, maxCount - pageSize) &&
-      loadedCount % pageSize === 0,
+    data: items,
+    error: firstPage.error ?? allPages.error,
+    isStale: firstPage.isStale || allPages.isStale,
+    updatedAt: firstPage.updatedAt,
+    refetch: () => {
+      firstPage.refetch();
+      allPages.refetch();
+    },
+    hasMore,
     loadMore: () => {
-      if (loadedCount >= maxCount) {
+      if (hasMore) {
         setMaxCount(loadedCount + pageSize);
       }
     },

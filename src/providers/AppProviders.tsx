@@ -1,5 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useSyncExternalStore,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -9,6 +13,7 @@ import { ThemeProvider } from '@/theme';
 
 import { DependenciesContext } from './dependencies';
 import type { AppRuntime } from './startAppRuntime';
+import { UserSessionContext } from './userSession';
 
 function PreferredThemeProvider({ children }: PropsWithChildren): ReactElement {
   const appearance = useAppSelector(selectAppearance);
@@ -19,15 +24,22 @@ export function AppProviders({
   runtime,
   children,
 }: PropsWithChildren<{ runtime: AppRuntime }>): ReactElement {
+  const userSession = useSyncExternalStore(
+    runtime.store.subscribe,
+    runtime.getUserSession,
+  );
+
   return (
     <DependenciesContext value={runtime.dependencies}>
-      <StoreProvider store={runtime.store}>
-        <QueryClientProvider client={runtime.queryClient}>
-          <I18nextProvider i18n={runtime.i18n}>
-            <PreferredThemeProvider>{children}</PreferredThemeProvider>
-          </I18nextProvider>
-        </QueryClientProvider>
-      </StoreProvider>
+      <UserSessionContext value={userSession}>
+        <StoreProvider store={runtime.store}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <I18nextProvider i18n={runtime.i18n}>
+              <PreferredThemeProvider>{children}</PreferredThemeProvider>
+            </I18nextProvider>
+          </QueryClientProvider>
+        </StoreProvider>
+      </UserSessionContext>
     </DependenciesContext>
   );
 }

@@ -1,27 +1,26 @@
-import {
-  focusManager,
-  onlineManager,
-  QueryClient,
-} from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
-import { AppState } from 'react-native';
 
 import { createI18n, getDeviceLanguage } from '@/i18n';
 import { persistQueries } from '@/storage/persistQueries';
 import { persistState, readStoredState } from '@/storage/storedState';
-import { getUserDirectory } from '@/storage/paths';
+import { eraseOtherUsers } from '@/storage/userStorage';
 import { type AppStore, createAppStore } from '@/store';
 import { observeStore } from '@/store/observeStore';
 import { selectPreferredLanguage } from '@/store/preferences.slice';
 import { selectUserId, sessionActions } from '@/store/session.slice';
 
 import type { AppDependencies } from './dependencies';
+import { startUserSession, type UserSession } from './userSession';
+import { watchConnectivity } from './watchConnectivity';
 
 export interface AppRuntime {
   dependencies: AppDependencies;
   i18n: I18n;
   queryClient: QueryClient;
   store: AppStore;
+  /** Changes together with the store's user id. */
+  getUserSession: () => UserSession | null;
   stop: () => void;
 }
 
@@ -30,6 +29,7 @@ export async function startAppRuntime(
   dependencies: AppDependencies,
 ): Promise<AppRuntime> {
   const { device, services } = dependencies;
+  const stopWatchingConnectivity = watchConnectivity(dependencies);
   const store = createAppStore(await readStoredState(device.fileStorage));
   const i18n = await createI18n(
     selectPreferredLanguage(store.getState()) ?? getDeviceLanguage(),
@@ -43,43 +43,28 @@ export async function startAppRuntime(
 
   const publicQueries = persistQueries(queryClient, device.fileStorage, null);
   const storedUserId = selectUserId(store.getState());
-  let userQueries = storedUserId
-    ? persistQueries(queryClient, device.fileStorage, storedUserId)
+  let userSession = storedUserId
+    ? startUserSession(dependencies, queryClient, storedUserId)
     : null;
-  await Promise.all([publicQueries.restoration, userQueries?.restoration]);
+  await Promise.all([publicQueries.restoration, userSession?.restoration]);
 
   function switchUser(userId: string | null): void {
-    const previousUserId = selectUserId(store.getState());
-    if (userId === previousUserId) {
-      return;
-    }
-    if (previousUserId) {
-      userQueries?.stop();
+    if (userSession && userId !== selectUserId(store.getState())) {
+      userSession.stop();
+      userSession = null;
       store.dispatch(sessionActions.endSession());
       queryClient.removeQueries({ queryKey: ['user'] });
-      void device.fileStorage.removePath(getUserDirectory(previousUserId));
     }
-    if (userId) {
-      userQueries = persistQueries(queryClient, device.fileStorage, userId);
+    void eraseOtherUsers(device.fileStorage, userId);
+    if (!userSession && userId) {
+      userSession = startUserSession(dependencies, queryClient, userId);
       store.dispatch(sessionActions.startSession(userId));
     }
   }
 
-  function synchronizeClock(): void {
-    // Without a reply the clock keeps its previous correction.
-    services.api.callOperation('checkHealth', {}).catch(() => undefined);
-  }
-
-  const appStateSubscription = AppState.addEventListener('change', status => {
-    focusManager.setFocused(status === 'active');
-    if (status === 'active') {
-      synchronizeClock();
-    }
-  });
-
   const stopCallbacks = [
-    () => appStateSubscription.remove(),
-    () => userQueries?.stop(),
+    stopWatchingConnectivity,
+    () => userSession?.stop(),
     publicQueries.stop,
     persistState(store, device.fileStorage),
     observeStore(
@@ -87,12 +72,6 @@ export async function startAppRuntime(
       selectPreferredLanguage,
       language => void i18n.changeLanguage(language ?? getDeviceLanguage()),
     ),
-    device.network.subscribe(isOnline => {
-      onlineManager.setOnline(isOnline);
-      if (isOnline) {
-        synchronizeClock();
-      }
-    }),
     services.auth.subscribeToUserId(switchUser),
   ];
 
@@ -101,6 +80,7 @@ export async function startAppRuntime(
     i18n,
     queryClient,
     store,
+    getUserSession: () => userSession,
     stop: () => stopCallbacks.forEach(stopListener => stopListener()),
   };
 }

@@ -17,6 +17,10 @@ import {
 } from './documents.service';
 import { createFilesService, type FilesService } from './files.service';
 import type { FirebaseConnection } from './firebaseConnection';
+import {
+  createListenersService,
+  type ListenersService,
+} from './listeners.service';
 import type { ServerClock } from './serverClock';
 import {
   createSubscriptionService,
@@ -38,6 +42,7 @@ export interface Services {
   club: ClubService;
   documents: DocumentsService;
   files: FilesService;
+  listeners: ListenersService;
   subscription: SubscriptionService;
   transfer: TransferService;
   wallet: WalletService;
@@ -57,6 +62,7 @@ export function createServices(
     club: createClubService(connection),
     documents: createDocumentsService(connection),
     files: createFilesService(connection),
+    listeners: createListenersService(connection),
     subscription: createSubscriptionService(connection),
     transfer: createTransferService(connection),
     wallet: createWalletService(connection),

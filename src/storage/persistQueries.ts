@@ -1,38 +1,50 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
 import type { FileStorage } from '@/device';
 
-import { getUserDirectory } from './paths';
-
+const QUERIES_PATH = 'queries.json';
 const FORMAT_VERSION = '1';
+const WRITE_INTERVAL_MS = 250;
+const MAX_STORED_QUERY_COUNT = 150;
 
 export interface QueryPersistence {
   restoration: Promise<void>;
   stop: () => void;
 }
 
+function serializeNewestQueries(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
+    .slice(0, MAX_STORED_QUERY_COUNT);
+  return JSON.stringify({
+    ...client,
+    clientState: { ...client.clientState, queries },
+  });
+}
+
 /** Stores the persisted queries of one customer, or the public ones when `userId` is `null`. */
 export function persistQueries(
   queryClient: QueryClient,
-  fileStorage: FileStorage,
+  storage: FileStorage,
   userId: string | null,
 ): QueryPersistence {
-  let isStopped = false;
-
   const persister = createAsyncStoragePersister({
-    key: userId ? `${getUserDirectory(userId)}/queries.json` : 'queries.json',
+    key: QUERIES_PATH,
     storage: {
-      getItem: fileStorage.readText,
-      // A throttled write can arrive after sign-out has erased the directory.
-      setItem: (path, text) =>
-        isStopped ? undefined : fileStorage.writeText(path, text),
-      removeItem: fileStorage.removePath,
+      getItem: storage.readText,
+      setItem: storage.writeText,
+      removeItem: storage.removePath,
     },
+    serialize: serializeNewestQueries,
+    throttleTime: WRITE_INTERVAL_MS,
   });
 
   function shouldDehydrateQuery({ meta, queryKey, state }: Query): boolean {
@@ -40,15 +52,11 @@ export function persistQueries(
     return (
       meta?.isPersisted === true &&
       ownerId === userId &&
-      state.status === 'success'
+      state.data !== undefined
     );
   }
 
   const options = { queryClient, persister, buster: FORMAT_VERSION };
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery },
-  });
 
   return {
     // An unreadable file is removed by the library, and the listeners load its data again.
@@ -57,9 +65,9 @@ export function persistQueries(
       maxAge: Infinity,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     }).catch(() => undefined),
-    stop: () => {
-      isStopped = true;
-      unsubscribe();
-    },
+    stop: persistQueryClientSubscribe({
+      ...options,
+      dehydrateOptions: { shouldDehydrateQuery },
+    }),
   };
 }

@@ -1,35 +1,43 @@
 import type { FileStorage } from '@/device';
 import type { AppStore, RootState } from '@/store';
 
-const STATE_PATH = 'state.json';
-const FORMAT_VERSION = 1;
+import { readVersionedJson, writeVersionedJson } from './versionedJson';
 
-interface StoredState {
-  formatVersion: number;
-  state: Partial<RootState>;
-}
+const STATE_FILE = { path: 'state.json', formatVersion: 1 };
 
 /** A missing, truncated or unknown file gives the initial state. */
 export async function readStoredState(
   fileStorage: FileStorage,
 ): Promise<Partial<RootState>> {
-  try {
-    const stored = JSON.parse(
-      (await fileStorage.readText(STATE_PATH)) ?? '',
-    ) as StoredState;
-    return stored.formatVersion === FORMAT_VERSION ? stored.state : {};
-  } catch {
-    return {};
-  }
+  return (
+    (await readVersionedJson<Partial<RootState>>(fileStorage, STATE_FILE)) ?? {}
+  );
 }
 
+/** Writes one state at a time, so that a burst of actions, such as a slider's, costs two writes. */
 export function persistState(
   store: AppStore,
   fileStorage: FileStorage,
 ): () => void {
+  let writtenState = store.getState();
+  let isWriting = false;
+
+  async function writeLatestState(): Promise<void> {
+    isWriting = true;
+    while (writtenState !== store.getState()) {
+      writtenState = store.getState();
+      const { comparison, ...state } = writtenState;
+      // After a failed write, such as on a full disk, the next action writes the state again.
+      await writeVersionedJson(fileStorage, STATE_FILE, state).catch(
+        () => undefined,
+      );
+    }
+    isWriting = false;
+  }
+
   return store.subscribe(() => {
-    const { comparison, ...state } = store.getState();
-    const stored: StoredState = { formatVersion: FORMAT_VERSION, state };
-    void fileStorage.writeText(STATE_PATH, JSON.stringify(stored));
+    if (!isWriting) {
+      void writeLatestState();
+    }
   });
 }

@@ -53,6 +53,7 @@ export function createFakeServices({
     'club',
     'documents',
     'files',
+    'listeners',
     'subscription',
     'transfer',
     'wallet',

@@ -8,6 +8,7 @@ export { default as core } from './core.json';
 export { default as documents } from './documents.json';
 export { default as home } from './home.json';
 export { default as identity } from './identity.json';
+export { default as offline } from './offline.json';
 export { default as profile } from './profile.json';
 export { default as rental } from './rental.json';
 export { default as subscription } from './subscription.json';
