@@ -52,7 +52,7 @@ export function usePagedLiveQuery<Item>({
     isPersisted: true,
   });
   const allPages = useUserLiveQuery({
-    queryKey: [...queryKey, 'allPages'],
+    queryKey: ['allPages', ...queryKey],
     createSubscription: userId =>
       isExtended
         ? subscribeToPages(createSubscription(userId, maxCount), maxCount)

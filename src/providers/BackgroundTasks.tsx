@@ -1,7 +1,9 @@
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useUpcomingBookings } from '@/modules/bookings/hooks/useBookingLists';
 
 /** Keeps current, and so stored for offline use, what a traveller needs without having opened it. */
 export function BackgroundTasks(): null {
   useCurrentUser();
+  useUpcomingBookings();
   return null;
 }

@@ -1,17 +1,6 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
-import { useUserSession } from '@/hooks/useUserSession';
+import { useQueuedMessages } from './useQueuedMessages';
 
 /** The number of chat messages that signing out would discard. */
 export function useQueuedMessageCount(): number {
-  const messageQueue = useUserSession()?.messageQueue;
-  const subscribe = useCallback(
-    (listener: () => void) =>
-      messageQueue?.subscribe(listener) ?? (() => undefined),
-    [messageQueue],
-  );
-  return useSyncExternalStore(
-    subscribe,
-    () => messageQueue?.getMessages().length ?? 0,
-  );
+  return useQueuedMessages().length;
 }
