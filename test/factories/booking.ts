@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@corsia/domain';
 
 import { buildBranch, buildRentalSearch, buildVehicle } from './catalogue';
 import { NOW_MS } from './time';
+import { buildTransferTrip } from './transfer';
 
 /** An authorized trip payment of €144. */
 export function buildPayment(overrides = {}) {
@@ -114,28 +115,6 @@ export function buildRentalBooking(overrides = {}) {
     card: { brand: 'visa', last4: '4242' },
     payments: [buildPayment()],
     tripPaymentId: 'payment-1',
-    ...overrides,
-  };
-}
-
-export function buildTransferTrip(overrides = {}) {
-  return {
-    pickup: {
-      label: 'Milano Malpensa',
-      lat: 45.63,
-      lng: 8.723,
-      airportCode: 'MXP',
-    },
-    dropOff: { label: 'Milano', lat: 45.464, lng: 9.19, airportCode: null },
-    passengers: 2,
-    luggage: 2,
-    distanceKm: 51,
-    durationMin: 50,
-    airportCode: null,
-    flightNumber: null,
-    flightId: null,
-    scheduledArrivalAt: null,
-    eventName: null,
     ...overrides,
   };
 }
