@@ -38,6 +38,7 @@ const { auth } = connection;
 const loginEmail = new URLSearchParams(location.search).get(LOGIN_PARAMETER);
 if (loginEmail) {
   history.replaceState(null, '', getAppPath());
+  deviceControls.updateState({ isOnline: true });
   await signInWithEmailAndPassword(auth, loginEmail, TEST_PASSWORD);
 }
 

@@ -1,5 +1,6 @@
 :root {
   color-scheme: light dark;
+  accent-color: var(--primary);
   --background: light-dark(#e9efec, #070c16);
   --surface: light-dark(#ffffff, #141d2d);
   --border: light-dark(#dbe3df, #263247);
