@@ -1,17 +1,20 @@
-import type { Quote } from '@corsia/domain';
+import type { Flight, Ride } from '@corsia/domain';
 
 import type { FirebaseConnection } from './firebaseConnection';
 import { subscribeToDocument, type Subscription } from './subscriptions';
 
 export interface TransferService {
-  subscribeToQuote: (quoteId: string) => Subscription<Quote | null>;
+  subscribeToFlight: (flightId: string) => Subscription<Flight | null>;
+  subscribeToRide: (bookingId: string) => Subscription<Ride | null>;
 }
 
 export function createTransferService({
   firestore,
 }: FirebaseConnection): TransferService {
   return {
-    subscribeToQuote: quoteId =>
-      subscribeToDocument(firestore, 'quotes', quoteId),
+    subscribeToFlight: flightId =>
+      subscribeToDocument(firestore, 'flights', flightId),
+    subscribeToRide: bookingId =>
+      subscribeToDocument(firestore, 'rides', bookingId),
   };
 }

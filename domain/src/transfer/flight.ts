@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Booking } from '../booking/models';
 import { DATE_PATTERN, formatRomeTime, MINUTE_MS } from '../time';
 import type { FlightStatus } from './models';
 
@@ -53,4 +54,32 @@ export function calculateDelayMinutes(flight: FlightStatus): number {
 
 export function calculatePickupAfterLanding(arrivalAt: number): number {
   return arrivalAt + PICKUP_AFTER_LANDING_MINUTES * MINUTE_MS;
+}
+
+export interface TrackedFlight {
+  id: string;
+  flightNumber: string;
+  date: string;
+  /** As the customer gave it. */
+  scheduledArrivalAt: number;
+}
+
+export function findTrackedFlight(booking: Booking): TrackedFlight | null {
+  if (booking.type === 'rental') {
+    return null;
+  }
+  const { flightId, flightNumber, scheduledArrivalAt } = booking.trip;
+  if (
+    flightId === null ||
+    flightNumber === null ||
+    scheduledArrivalAt === null
+  ) {
+    return null;
+  }
+  return {
+    id: flightId,
+    flightNumber,
+    date: getFlightDate(scheduledArrivalAt),
+    scheduledArrivalAt,
+  };
 }

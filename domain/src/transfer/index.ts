@@ -1,5 +1,6 @@
 export * from './address';
 export * from './airports';
+export * from './areas';
 export * from './flight';
 export * from './models';
 export * from './operations';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineOperation } from '../api/defineOperation';
 import type { TransferBooking } from '../booking/models';
+import { bookingTargetSchema } from '../booking/operations';
 import { coordinatesSchema } from '../geo';
 import { CENTS_PER_EURO, centsSchema } from '../money';
 import {
@@ -79,9 +80,7 @@ export const transferOperations = {
   /** Also replaces the driver of a booking that has one. */
   assignDriver: defineOperation(
     'agent',
-    z.object({
-      bookingId: documentIdSchema,
-      expectedRevision: z.int(),
+    bookingTargetSchema.extend({
       driverFirstName: createRequiredTextSchema(MAX_NAME_LENGTH),
       plate: plateSchema,
     }),
@@ -129,7 +128,6 @@ export const TRANSFER_ERROR_CODES = {
     'time_change_closed',
   ],
   agent: [
-    'driver_assignment_closed',
     'flight_estimate_implausible',
     'flight_estimate_required',
     'flight_not_tracked',

@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type SearchOptions } from 'minisearch';
 
 import { normalizeSearchText } from '../text';
 import type { Address } from './models';
@@ -24,14 +24,17 @@ export interface Place extends AddressSuggestion {
 export type PlaceSearch = (query: string) => Place[];
 
 const KIND_KEYWORDS: Partial<Record<PlaceKind, string>> = {
-  airport: 'aeroporto airport terminal di',
+  airport: 'aeroporto airport di terminal t1 t2 t3 1 2 3',
   station: 'stazione station train treno di',
   port: 'porto port cruise crociere ferry traghetti di',
 };
 
 const MIN_FUZZY_TERM_LENGTH = 4;
 const FUZZY_EDIT_RATIO = 0.25;
-const MAX_EDIT_DISTANCE = 2;
+const TYPO_OPTIONS: SearchOptions = {
+  fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && FUZZY_EDIT_RATIO,
+  maxFuzzy: 2,
+};
 
 /** True when `query` is the title or an alias of `place`, ignoring case, accents and separators. */
 export function isExactPlaceName(place: Place, query: string): boolean {
@@ -42,8 +45,8 @@ export function isExactPlaceName(place: Place, query: string): boolean {
 }
 
 /**
- * Indexes `places` for search as you type. Every word of a query must match, by prefix or with a
- * typo. Exact names come first.
+ * Indexes `places` for search as you type. Every word of a query must match by prefix; typos are
+ * tried only when nothing does. Exact names come first.
  */
 export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
   const index = new MiniSearch({
@@ -54,8 +57,6 @@ export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
       boostDocument: (placeIndex: number) => places[placeIndex]?.rank ?? 1,
       combineWith: 'AND',
       prefix: true,
-      fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && FUZZY_EDIT_RATIO,
-      maxFuzzy: MAX_EDIT_DISTANCE,
       // A long list of aliases must not lower a place's score.
       bm25: { k: 0.5, b: 0.3, d: 0.5 },
     },
@@ -63,15 +64,18 @@ export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
   index.addAll(
     places.map(({ kind, title, subtitle, aliases }, placeIndex) => ({
       id: placeIndex,
-      names: [title, ...aliases].join(' '),
+      names: [title, title.replace(/'/g, ''), ...aliases].join(' '),
       context: `${subtitle} ${KIND_KEYWORDS[kind] ?? ''}`,
     })),
   );
 
   return query => {
-    const matches = index
-      .search(query)
-      .flatMap(result => places[Number(result.id)] ?? []);
+    const prefixResults = index.search(query);
+    const results =
+      prefixResults.length > 0
+        ? prefixResults
+        : index.search(query, TYPO_OPTIONS);
+    const matches = results.flatMap(result => places[Number(result.id)] ?? []);
     const exactMatches = matches
       .filter(place => isExactPlaceName(place, query))
       .sort((first, second) => second.rank - first.rank);

@@ -86,3 +86,11 @@ export function canChangeTransferTime(
     (booking.isFlightCancelled || nowMs <= booking.freeCancellationEndsAt)
   );
 }
+
+/** The time that the customer gave: the landing time for an airport arrival, otherwise the pickup time. */
+export function getScheduledAt({
+  pickupAt,
+  trip,
+}: Pick<TransferBooking, 'pickupAt' | 'trip'>): number {
+  return trip.scheduledArrivalAt ?? pickupAt;
+}

@@ -1,12 +1,9 @@
 import { calculateGreatCircleKm, type Coordinates } from '../geo';
+import { type Circle, isInsideCircle } from './areas';
 
 export interface RouteEstimate {
   distanceKm: number;
   durationMin: number;
-}
-
-export interface Circle extends Coordinates {
-  radiusKm: number;
 }
 
 interface Terrain {
@@ -117,10 +114,6 @@ const SPEED_BANDS = [
 ];
 
 const MINUTES_PER_HOUR = 60;
-
-export function isInsideCircle(point: Coordinates, circle: Circle): boolean {
-  return calculateGreatCircleKm(point, circle) <= circle.radiusKm;
-}
 
 function findHardestTerrain(points: Coordinates[]): Terrain {
   return DETOUR_ZONES.filter(zone =>

@@ -1,0 +1,164 @@
+import {
+  GROUP_QUOTE_VALIDITY_HOURS,
+  type GroupRequestReason,
+  isAirportArrival,
+  MAX_INSTANT_QUOTE_PASSENGERS,
+  transferOperations,
+} from '@corsia/domain';
+import { nanoid } from '@reduxjs/toolkit';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  Icon,
+  IconLabel,
+  type IconName,
+  RouteStops,
+  Screen,
+  Text,
+  TextField,
+} from '@/components';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFormValidator } from '@/hooks/useFormValidator';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOperation } from '@/hooks/useOperation';
+import { useUserId } from '@/hooks/useUserId';
+import type { RootScreenProps } from '@/navigation/types';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  selectTransferDraft,
+  transferFormActions,
+} from '@/store/transferForm.slice';
+
+import { RequestNotice } from '../components/RequestNotice';
+import { usePartySummary } from '../hooks/usePartySummary';
+
+const REASON_ICONS: Record<GroupRequestReason, IconName> = {
+  large_group: 'people',
+  sea_crossing: 'boat',
+  car_free_venice: 'boat',
+  abroad: 'earth',
+};
+
+export function GroupRequestScreen({
+  navigation,
+  route,
+}: RootScreenProps<'GroupRequest'>): ReactElement {
+  const { search, reason } = route.params;
+  const { t } = useTranslation(['transfer', 'common']);
+  const { formatDateTime } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const isSignedIn = useUserId() !== null;
+  const partySummary = usePartySummary(search);
+  const note = useAppSelector(selectTransferDraft).groupRequestNote;
+  const [requestId] = useState(() => `request-${nanoid()}`);
+  const submission = useOperation('submitGroupRequest');
+  const validateInput = useFormValidator(
+    transferOperations.submitGroupRequest.inputSchema,
+  );
+  const input = { requestId, search, note };
+  const noteError = validateInput(input).note;
+
+  function setNote(groupRequestNote: string): void {
+    dispatch(transferFormActions.updateDraft({ groupRequestNote }));
+  }
+
+  function sendRequest(): void {
+    if (isSignedIn) {
+      submission.mutate(input, { onSuccess: () => setNote('') });
+    } else {
+      navigation.navigate('SignIn');
+    }
+  }
+
+  if (submission.isSuccess) {
+    return (
+      <Screen
+        title={t('group.title')}
+        footer={
+          <Button
+            icon="chatbubble-ellipses-outline"
+            label={t('group.openChat')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Chat' })}
+          />
+        }
+      >
+        <EmptyState
+          illustrationKey="minibus-white"
+          title={t('group.sentTitle')}
+          message={t('group.sentMessage', {
+            hourCount: GROUP_QUOTE_VALIDITY_HOURS,
+          })}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('group.title')}
+      footer={
+        <>
+          <RequestNotice
+            errorMessage={
+              submission.error ? getErrorMessage(submission.error) : undefined
+            }
+          />
+          <Button
+            label={t(isSignedIn ? 'group.send' : 'group.signInToSend')}
+            busy={submission.isPending}
+            disabled={!isOnline || noteError !== undefined}
+            onPress={sendRequest}
+          />
+        </>
+      }
+    >
+      <Card variant="inverse">
+        <Icon name={REASON_ICONS[reason]} size={28} color="accent" />
+        <Text role="heading" variant="title" color="onInverse">
+          {t(`group.reasons.${reason}.title`)}
+        </Text>
+        <Text color="onInverseSecondary">
+          {t(`group.reasons.${reason}.message`, {
+            limit: MAX_INSTANT_QUOTE_PASSENGERS,
+          })}
+        </Text>
+      </Card>
+      <Card>
+        <RouteStops
+          origin={{ title: search.pickup.label }}
+          destination={{ title: search.dropOff.label }}
+        />
+        <Divider />
+        <IconLabel
+          icon={
+            isAirportArrival(search) ? 'airplane-outline' : 'calendar-outline'
+          }
+          label={[formatDateTime(search.scheduledAt), search.flightNumber]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+        <IconLabel icon="people-outline" label={partySummary} />
+        {search.eventName && (
+          <IconLabel icon="sparkles-outline" label={search.eventName} />
+        )}
+      </Card>
+      <TextField
+        multiline
+        label={t('group.note')}
+        placeholder={t('group.notePlaceholder')}
+        hint={t('group.noObligation')}
+        value={note}
+        error={noteError}
+        onChangeText={setNote}
+      />
+    </Screen>
+  );
+}
