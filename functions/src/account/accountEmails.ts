@@ -4,7 +4,7 @@ import {
   type User,
 } from '@corsia/domain';
 
-import type { Seller } from '../core/settings';
+import type { Seller } from '@corsia/domain';
 import { composeEmail } from '../notifications/composeEmail';
 import type { Email } from '../providers/mailer';
 

@@ -66,16 +66,39 @@ function generateCode(): string {
   );
 }
 
+/** Stores `code`, unless a parallel request has stored one first. Returns the stored document. */
+function storeCode(
+  context: ServerContext,
+  reference: DocumentReference<EmailCode>,
+  code: string,
+): Promise<EmailCode> {
+  return context.database.runTransaction(async transaction => {
+    const nowMs = context.clock.getNowMs();
+    const previousCode = (await transaction.get(reference)).data();
+    if (previousCode && previousCode.resendAt > nowMs) {
+      return previousCode;
+    }
+    const newCode: EmailCode = {
+      id: reference.id,
+      codeHash: hashCode(context, reference.id, code),
+      remainingAttemptCount: MAX_ATTEMPT_COUNT,
+      resendAt: nowMs + EMAIL_CODE_RESEND_DELAY_MS,
+      expiresAt: nowMs + EMAIL_CODE_VALIDITY_MS,
+    };
+    transaction.set(reference, newCode);
+    return newCode;
+  });
+}
+
 /** Within the resend delay it sends nothing and repeats its reply, so a retry keeps the first code valid. */
 export async function sendEmailCode(
   context: ServerContext & { clientAddress: string },
   subject: CodeSubject,
   language: Language,
 ): Promise<CodeDispatch> {
-  const nowMs = context.clock.getNowMs();
   const reference = getCodeReference(context, subject);
   const previousCode = (await reference.get()).data();
-  if (previousCode && previousCode.resendAt > nowMs) {
+  if (previousCode && previousCode.resendAt > context.clock.getNowMs()) {
     return { resendAt: previousCode.resendAt };
   }
 
@@ -87,14 +110,10 @@ export async function sendEmailCode(
   await consumeHourlyLimit(context, EMAIL_ADDRESS_LIMIT, subject.email);
 
   const code = generateCode();
-  const resendAt = nowMs + EMAIL_CODE_RESEND_DELAY_MS;
-  await reference.set({
-    id: reference.id,
-    codeHash: hashCode(context, reference.id, code),
-    remainingAttemptCount: MAX_ATTEMPT_COUNT,
-    resendAt,
-    expiresAt: nowMs + EMAIL_CODE_VALIDITY_MS,
-  });
+  const { codeHash, resendAt } = await storeCode(context, reference, code);
+  if (codeHash !== hashCode(context, reference.id, code)) {
+    return { resendAt };
+  }
 
   try {
     await context.mailer.sendEmail(

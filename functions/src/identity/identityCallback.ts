@@ -1,9 +1,4 @@
-import {
-  ApiError,
-  hasErrorCode,
-  identityResultSchema,
-  parseInput,
-} from '@corsia/domain';
+import { ApiError, identityResultSchema, parseInput } from '@corsia/domain';
 
 import type { HttpEndpoint } from '../core/feature';
 import { isSameSecret } from '../core/signing';
@@ -35,7 +30,7 @@ export const identityCallback: HttpEndpoint = async (
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    if (hasErrorCode(error, 'identity_check_decided', 'not_found')) {
+    if (error.code === 'identity_check_decided' || error.code === 'not_found') {
       response.status(200).json({ isRecorded: false });
     } else {
       response.status(400).json({ code: error.code, message: error.message });

@@ -34,6 +34,7 @@ export const DELETION_POLICIES: Record<CollectionName, DeletionPolicy> = {
   groupRequests: DELETE_OWNED,
   identityChecks: DELETE_OWNED,
   inventory: NONE,
+  invoiceCounters: NONE,
   invoices: RETAIN_RECORDS,
   messages: DELETE_OWNED,
   pointsEntries: DELETE_OWNED,

@@ -1,0 +1,30 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+
+interface CodeEntry {
+  email: string;
+  code: string;
+}
+
+export type CodeVerification = UseMutationResult<void, Error, CodeEntry>;
+
+/** Exchanges a code for a custom token and signs in with it. A code works once, so a retry reuses its token. */
+export function useCodeVerification(
+  exchangeCode: (entry: CodeEntry) => Promise<{ customToken: string }>,
+  onVerified?: () => void,
+): CodeVerification {
+  const { auth } = useServices();
+  const [receivedToken, setReceivedToken] = useState<string | null>(null);
+
+  return useMutation({
+    mutationFn: async (entry: CodeEntry) => {
+      const customToken =
+        receivedToken ?? (await exchangeCode(entry)).customToken;
+      setReceivedToken(customToken);
+      await auth.signInWithToken(customToken);
+    },
+    onSuccess: () => onVerified?.(),
+  });
+}

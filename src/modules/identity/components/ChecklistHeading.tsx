@@ -1,0 +1,49 @@
+import type { User } from '@corsia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { IdentityState } from '../identityState';
+import { IdentityHeading } from './IdentityHeading';
+
+export interface ChecklistHeadingProps {
+  state: Exclude<IdentityState, 'pending' | 'verified'>;
+  user: User;
+  /** The car of the checkout that waits for the decision. */
+  vehicleModel: string | null;
+}
+
+export function ChecklistHeading({
+  state,
+  user,
+  vehicleModel,
+}: ChecklistHeadingProps): ReactElement {
+  const { t } = useTranslation('identity');
+  const { formatLongDate } = useFormatters();
+  const rejectReason = user.identityRejectReason;
+  const sentences = [
+    t(`checklist.${state}.message`, {
+      date:
+        user.licenceExpiresAt === null
+          ? ''
+          : formatLongDate(user.licenceExpiresAt),
+    }),
+    ...(vehicleModel === null
+      ? []
+      : [t('checklist.selectionKept', { vehicleModel })]),
+  ];
+
+  return (
+    <>
+      <IdentityHeading
+        icon={rejectReason === null ? 'shield-checkmark' : 'alert-circle'}
+        tone={rejectReason === null ? 'primary' : 'error'}
+        title={t(`checklist.${state}.title`)}
+        message={sentences.join(' ')}
+      />
+      {rejectReason !== null && <Banner tone="error" message={rejectReason} />}
+    </>
+  );
+}
