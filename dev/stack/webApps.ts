@@ -1,50 +1,51 @@
-import { CONSOLE_ORIGIN, HOST, PORTS, PREVIEW_ORIGIN } from './addresses';
+import { resolve } from 'node:path';
+import express from 'express';
+import { HOST, PORTS } from './addresses';
 import { STACK_DIRECTORY } from './emulators';
 import { assertPortsFree } from './prerequisites';
 import { runCommand, startBackgroundProcess, waitForHttpOk } from './processes';
-import { resolve } from 'node:path';
 
-const WEB_APPS = [
-  { name: 'preview', port: PORTS.preview, origin: PREVIEW_ORIGIN },
-  { name: 'console', port: PORTS.console, origin: CONSOLE_ORIGIN },
-];
+const WEB_APP_NAMES = ['preview', 'console'] as const;
+type WebAppName = (typeof WEB_APP_NAMES)[number];
 
-type WebApp = (typeof WEB_APPS)[number];
-
-function getViteArgs({ name }: WebApp): string[] {
+function getViteArgs(name: WebAppName): string[] {
   return [`--config=dev/${name}/vite.config.ts`, '--logLevel=error'];
 }
 
-async function startViteServer(
-  webApp: WebApp,
-  commandArgs: string[],
-): Promise<void> {
-  await assertPortsFree({ [webApp.name]: webApp.port });
+async function startDevServer(name: WebAppName): Promise<void> {
   startBackgroundProcess('vite', [
-    ...commandArgs,
-    ...getViteArgs(webApp),
+    ...getViteArgs(name),
     `--host=${HOST}`,
-    `--port=${webApp.port}`,
+    `--port=${PORTS[name]}`,
     '--strictPort',
   ]);
-  await waitForHttpOk(webApp.origin);
+  await waitForHttpOk(`http://${HOST}:${PORTS[name]}`);
+}
+
+async function serveBuild(name: WebAppName): Promise<void> {
+  await assertPortsFree({ [name]: PORTS[name] });
+  const outputDirectory = resolve(STACK_DIRECTORY, name);
+  await runCommand('vite', [
+    'build',
+    ...getViteArgs(name),
+    `--outDir=${outputDirectory}`,
+    '--emptyOutDir',
+  ]);
+
+  express()
+    .use(express.static(outputDirectory))
+    .use((_request, response) =>
+      response.sendFile('index.html', { root: outputDirectory }),
+    )
+    .listen(PORTS[name], HOST);
 }
 
 /** Serves the preview and the console from source, with hot reloading. */
 export async function startWebAppDevServers(): Promise<void> {
-  await Promise.all(WEB_APPS.map(webApp => startViteServer(webApp, ['dev'])));
+  await Promise.all(WEB_APP_NAMES.map(startDevServer));
 }
 
 /** Serves builds of the preview and the console, which load far faster in each new test page. */
 export async function startWebAppBuilds(): Promise<void> {
-  for (const webApp of WEB_APPS) {
-    const outputArg = `--outDir=${resolve(STACK_DIRECTORY, webApp.name)}`;
-    await runCommand('vite', [
-      'build',
-      ...getViteArgs(webApp),
-      outputArg,
-      '--emptyOutDir',
-    ]);
-    await startViteServer(webApp, ['preview', outputArg]);
-  }
+  await Promise.all(WEB_APP_NAMES.map(serveBuild));
 }
