@@ -1,6 +1,7 @@
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
+    '\\.ttf$': '<rootDir>/test/fontTransformer.js',
     '\\.ts$': [
       'babel-jest',
       {

@@ -5,14 +5,19 @@ import type { FirebaseConnection } from './firebaseConnection';
 import { subscribeToQuery, type Subscription } from './subscriptions';
 
 export interface ClubService {
-  subscribeToVouchers: (userId: string) => Subscription<Voucher[]>;
+  subscribeToAvailableVouchers: (userId: string) => Subscription<Voucher[]>;
 }
 
 export function createClubService({
   firestore,
 }: FirebaseConnection): ClubService {
   return {
-    subscribeToVouchers: userId =>
-      subscribeToQuery(firestore, 'vouchers', where('userId', '==', userId)),
+    subscribeToAvailableVouchers: userId =>
+      subscribeToQuery(
+        firestore,
+        'vouchers',
+        where('userId', '==', userId),
+        where('bookingId', '==', null),
+      ),
   };
 }

@@ -99,3 +99,13 @@ export function assertValidRentalSearch(
     );
   }
 }
+
+/** `Milano Centrale`, or `Milano Centrale → Roma Termini` for a one-way rental. */
+export function formatBranchRoute(
+  pickupBranch: Branch,
+  returnBranch: Branch,
+): string {
+  return pickupBranch.id === returnBranch.id
+    ? pickupBranch.name
+    : `${pickupBranch.name} → ${returnBranch.name}`;
+}

@@ -1,14 +1,4 @@
-/** The operator, as printed on contracts and invoices. */
-export interface Seller {
-  companyName: string;
-  vatNumber: string;
-  street: string;
-  postalCode: string;
-  city: string;
-  province: string;
-  email: string;
-  phone: string;
-}
+import type { Seller } from '@corsia/domain';
 
 export interface Settings {
   /** The base URL of the HTTP functions, without a trailing slash. */

@@ -1,0 +1,52 @@
+import { HOUR_MS, MIN_LEAD_HOURS } from '@corsia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Section } from '@/components';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
+import {
+  checkoutActions,
+  type CheckoutTrip,
+  selectCheckoutTrip,
+} from '@/store/checkout.slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { getTripPeriod } from '../checkoutTrip';
+import { useOpenCheckout } from '../hooks/useStartCheckout';
+import { useTripSummary } from '../hooks/useTripSummary';
+import { TripSummaryCard } from './TripSummaryCard';
+
+function ResumableTrip({ trip }: { trip: CheckoutTrip }): ReactElement | null {
+  const { t } = useTranslation('checkout');
+  const dispatch = useAppDispatch();
+  const openCheckout = useOpenCheckout();
+  const summary = useTripSummary(trip);
+  const isTooLate = useHasElapsed(
+    getTripPeriod(trip).pickupAt - MIN_LEAD_HOURS * HOUR_MS,
+  );
+
+  if (isTooLate) {
+    return null;
+  }
+  return (
+    <Section
+      title={t('resume.title')}
+      action={{
+        label: t('resume.discard'),
+        onPress: () => dispatch(checkoutActions.clearCheckout()),
+      }}
+    >
+      <TripSummaryCard {...summary} />
+      <Button
+        variant="tonal"
+        label={t('resume.action')}
+        onPress={() => openCheckout(trip)}
+      />
+    </Section>
+  );
+}
+
+export function ResumeCheckoutCard(): ReactElement | null {
+  const trip = useAppSelector(selectCheckoutTrip);
+  return trip && <ResumableTrip trip={trip} />;
+}
