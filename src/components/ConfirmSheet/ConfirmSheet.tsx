@@ -14,6 +14,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onClose: () => void;
+  onShow?: () => void;
   onHidden?: () => void;
   /** Styles the confirm button as destructive and makes cancelling the primary action. */
   destructive?: boolean;

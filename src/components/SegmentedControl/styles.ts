@@ -30,5 +30,5 @@ export const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   plainSegment: { flex: 1, minHeight: sizes.touchTarget },
   // Header segments grow from their label width, so that long Italian labels fit at 360 points.
-  headerSegment: { flexGrow: 1, flexShrink: 1, minWidth: 64, minHeight: 64 },
+  headerSegment: { flexGrow: 1, flexShrink: 1, minWidth: 72, minHeight: 64 },
 }));

@@ -4,6 +4,7 @@ import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
 import { BranchPickerScreen } from './screens/BranchPickerScreen';
 import { RentalCompareScreen } from './screens/RentalCompareScreen';
+import { RentalDetailScreen } from './screens/RentalDetailScreen';
 import { RentalResultsScreen } from './screens/RentalResultsScreen';
 
 export interface RentalParamList {
@@ -18,5 +19,6 @@ export const rentalRoutes: ModuleRoutes<RentalParamList> = {
     { name: 'BranchPicker', getComponent: () => BranchPickerScreen },
     { name: 'RentalResults', getComponent: () => RentalResultsScreen },
     { name: 'RentalCompare', getComponent: () => RentalCompareScreen },
+    { name: 'RentalDetail', getComponent: () => RentalDetailScreen },
   ],
 };

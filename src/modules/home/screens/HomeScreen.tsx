@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components';
+import { NextTripCard } from '@/modules/bookings/components/NextTripCard';
+import { ResumeCheckoutCard } from '@/modules/checkout/components/ResumeCheckoutCard';
 import { RentalSearchForm } from '@/modules/rental/components/RentalSearchForm';
+import { TransferForm } from '@/modules/transfer/components/TransferForm';
 import { selectHomeSegment } from '@/store/home.slice';
 import { useAppSelector } from '@/store/hooks';
 
@@ -14,6 +17,11 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen hero={<HomeHeader />}>
       {segment === 'rent' && <RentalSearchForm />}
+      {(segment === 'chauffeur' || segment === 'minibus') && (
+        <TransferForm key={segment} mode={segment} />
+      )}
+      <NextTripCard />
+      <ResumeCheckoutCard />
       {segment === 'rent' && <FleetSection />}
     </Screen>
   );

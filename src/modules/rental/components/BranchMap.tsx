@@ -56,7 +56,7 @@ export function BranchMap({
           padded={false}
           style={[styles.card, { marginBottom: bottomInset + spacing.sm }]}
         >
-          <BranchRow match={previewedMatch} />
+          <BranchRow showAddress match={previewedMatch} />
           <Button
             label={t('branches.choose')}
             onPress={() => onSelect(previewedMatch.branch.id)}

@@ -10,12 +10,14 @@ import type { BranchMatch } from '../utils/searchBranches';
 interface BranchRowProps {
   match: BranchMatch;
   isSelected?: boolean;
+  showAddress?: boolean;
   onPress?: () => void;
 }
 
 export function BranchRow({
   match: { branch, distanceKm },
   isSelected = false,
+  showAddress = false,
   onPress,
 }: BranchRowProps): ReactElement {
   const { t } = useTranslation('rental');
@@ -32,7 +34,7 @@ export function BranchRow({
       icon={branch.isAirport ? 'airplane-outline' : 'business-outline'}
       iconVariant="tile"
       title={branch.name}
-      subtitle={`${branch.address}\n${openHours}`}
+      subtitle={showAddress ? `${branch.address}\n${openHours}` : openHours}
       value={
         distanceKm === null
           ? undefined

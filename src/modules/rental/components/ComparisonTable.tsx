@@ -10,6 +10,7 @@ import type { RentalOffer } from '../utils/rentalOffers';
 
 interface ComparisonCriterion {
   label: string;
+  isEmphasized?: boolean;
   formatValue: (offer: RentalOffer) => string;
   /** The offers with the highest score are highlighted, unless all are equal. */
   getScore?: (offer: RentalOffer) => number;
@@ -26,6 +27,7 @@ export function ComparisonTable({
   const criteria: ComparisonCriterion[] = [
     {
       label: t('compare.total'),
+      isEmphasized: true,
       formatValue: ({ price }) => formatPrice(price.totalCents),
       getScore: ({ price }) => -price.totalCents,
     },
@@ -98,7 +100,7 @@ interface CriterionRowProps {
 }
 
 function CriterionRow({
-  criterion: { label, formatValue, getScore = () => 0 },
+  criterion: { label, isEmphasized = false, formatValue, getScore = () => 0 },
   offers,
 }: CriterionRowProps): ReactElement {
   const { t } = useTranslation('rental');
@@ -128,7 +130,7 @@ function CriterionRow({
               style={styles.column}
             >
               <Text
-                variant={isBest ? 'bodyStrong' : 'body'}
+                variant={isEmphasized ? 'headline' : 'bodyMedium'}
                 color={isBest ? 'primary' : 'text'}
                 align="center"
                 tabular
@@ -151,6 +153,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
   },
-  model: { flexGrow: 1, marginTop: spacing.sm },
+  model: { marginTop: spacing.sm },
   row: { gap: spacing.xs, paddingVertical: 10 },
 });

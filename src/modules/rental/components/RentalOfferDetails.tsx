@@ -99,11 +99,11 @@ export function RentalOfferDetails({
         <RouteStops
           origin={{
             title: formatDateTime(search.pickupAt),
-            subtitle: `${pickupBranch.name} · ${pickupBranch.address}`,
+            subtitle: `${pickupBranch.name}\n${pickupBranch.address}`,
           }}
           destination={{
             title: formatDateTime(search.returnAt),
-            subtitle: `${returnBranch.name} · ${returnBranch.address}`,
+            subtitle: `${returnBranch.name}\n${returnBranch.address}`,
           }}
         />
       </Card>

@@ -1,10 +1,11 @@
-import { countRentalDays, isOneWayRental } from '@corsia/domain';
+import { countRentalDays, formatBranchRoute } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton, HeroHeader, IconButton, Text } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme';
 
 import type { ResolvedRentalSearch } from '../utils/resolveRentalSearch';
 
@@ -54,11 +55,9 @@ function SearchSummary({
         color="onInverse"
         numberOfLines={2}
       >
-        {isOneWayRental(search)
-          ? `${pickupBranch.name} → ${returnBranch.name}`
-          : pickupBranch.name}
+        {formatBranchRoute(pickupBranch, returnBranch)}
       </Text>
-      <Text variant="caption" color="onInverseSecondary">
+      <Text variant="caption" color="onInverseSecondary" style={styles.period}>
         {formatPeriod(search.pickupAt, search.returnAt)} ·{' '}
         {t('days', { count: dayCount })}
       </Text>
@@ -67,6 +66,7 @@ function SearchSummary({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  period: { fontSize: 12 },
   summary: { flex: 1 },
 });
