@@ -1,3 +1,4 @@
+export * from './contracts';
 export * from './countries';
 export * from './invoiceDetails';
 export * from './invoices';

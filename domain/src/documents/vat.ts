@@ -18,15 +18,16 @@ export function splitVat(grossCents: number, ratePercent: number): VatSplit {
   return { netCents, vatCents: grossCents - netCents };
 }
 
-/** The net amount of each line. Rounding the running total makes them add up to the net of the whole. */
-export function allocateNetAmounts(
-  grossAmountsCents: readonly number[],
+/** Adds each line's net amount. Rounding the running total makes them add up to the net of the whole. */
+export function allocateNetAmounts<Line extends { amountCents: number }>(
+  lines: readonly Line[],
   ratePercent: number,
-): number[] {
+): (Line & { netCents: number })[] {
   let runningGrossCents = 0;
-  return grossAmountsCents.map(grossCents => {
+  return lines.map(line => {
     const previousNetCents = splitVat(runningGrossCents, ratePercent).netCents;
-    runningGrossCents += grossCents;
-    return splitVat(runningGrossCents, ratePercent).netCents - previousNetCents;
+    runningGrossCents += line.amountCents;
+    const { netCents } = splitVat(runningGrossCents, ratePercent);
+    return { ...line, netCents: netCents - previousNetCents };
   });
 }

@@ -51,3 +51,8 @@ export function isSameCard(
     formatCardExpiry(first) === formatCardExpiry(second)
   );
 }
+
+/** `Visa •••• 4242`. */
+export function formatCardLabel({ brand, last4 }: CardSummary): string {
+  return `${formatCardBrand(brand)} •••• ${last4}`;
+}

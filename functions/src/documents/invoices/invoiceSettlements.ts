@@ -1,0 +1,66 @@
+import type { Invoice } from '@corsia/domain';
+
+import type { ServerContext } from '../../core/context';
+import { listDocuments } from '../../core/database';
+import type { BookingListener } from '../../core/feature';
+import { buildInvoice, getInvoiceId } from './buildInvoice';
+import { issueInvoices } from './issueInvoices';
+
+/** Stores a queued invoice for each settlement that has none, and resolves to all of the booking's invoices. */
+function queueInvoices(
+  { database, settings }: ServerContext,
+  bookingId: string,
+): Promise<Invoice[]> {
+  const bookingReference = database.getReference('bookings', bookingId);
+
+  return database.runTransaction(async transaction => {
+    const booking = (await transaction.get(bookingReference)).data();
+    if (!booking) {
+      return [];
+    }
+    const user = (
+      await transaction.get(database.getReference('users', booking.userId))
+    ).data();
+    const invoices = await listDocuments(
+      database.getCollection('invoices').where('bookingId', '==', bookingId),
+      transaction,
+    );
+    const findInvoice = (settlementId: string | null): Invoice | undefined =>
+      invoices.find(
+        ({ id }) =>
+          settlementId !== null && id === getInvoiceId(bookingId, settlementId),
+      );
+
+    for (const settlement of booking.settlements.filter(
+      ({ id }) => !findInvoice(id),
+    )) {
+      // A credit note goes to the buyer of its invoice, even if the customer's details have changed since.
+      const creditedInvoice = findInvoice(settlement.refundedSettlementId);
+      const buyer = creditedInvoice
+        ? creditedInvoice.buyer
+        : (user?.invoiceDetails ?? null);
+      const invoice = buildInvoice(booking, settlement, {
+        seller: settings.seller,
+        buyer,
+      });
+      transaction.create(
+        database.getReference('invoices', invoice.id),
+        invoice,
+      );
+      invoices.push(invoice);
+      if (invoice.settlementIndex === 0) {
+        transaction.update(bookingReference, { invoiceId: invoice.id });
+      }
+    }
+    return invoices;
+  });
+}
+
+export const invoiceSettlements: BookingListener = async (
+  context,
+  { previous, current },
+) => {
+  if (current.settlements.length > (previous?.settlements.length ?? 0)) {
+    await issueInvoices(context, await queueInvoices(context, current.id));
+  }
+};
