@@ -1,9 +1,12 @@
+import type { ReactElement } from 'react';
+
 import { useAccountSync } from '@/modules/auth/hooks/useAccountSync';
 import { useUpcomingBookings } from '@/modules/bookings/hooks/useBookingLists';
+import { UpcomingContractsDownload } from '@/modules/documents/components/UpcomingContractsDownload';
 
 /** Keeps current, and so stored for offline use, what a traveller needs without having opened it. */
-export function BackgroundTasks(): null {
+export function BackgroundTasks(): ReactElement {
   useAccountSync();
-  useUpcomingBookings();
-  return null;
+  const upcomingBookings = useUpcomingBookings().data ?? [];
+  return <UpcomingContractsDownload bookings={upcomingBookings} />;
 }

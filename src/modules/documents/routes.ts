@@ -1,5 +1,9 @@
 import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
+import { ContractScreen } from './screens/ContractScreen';
+import { InvoiceDetailsScreen } from './screens/InvoiceDetailsScreen';
+import { InvoiceScreen } from './screens/InvoiceScreen';
+
 export interface DocumentsParamList {
   Contract: { bookingId: string };
   Invoice: { invoiceId: string };
@@ -7,5 +11,9 @@ export interface DocumentsParamList {
 }
 
 export const documentsRoutes: ModuleRoutes<DocumentsParamList> = {
-  screens: [],
+  screens: [
+    { name: 'Contract', getComponent: () => ContractScreen },
+    { name: 'Invoice', getComponent: () => InvoiceScreen },
+    { name: 'InvoiceDetails', getComponent: () => InvoiceDetailsScreen },
+  ],
 };

@@ -1,9 +1,11 @@
 import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
+import { SavedCardsScreen } from './screens/SavedCardsScreen';
+
 export interface WalletParamList {
   SavedCards: undefined;
 }
 
 export const walletRoutes: ModuleRoutes<WalletParamList> = {
-  screens: [],
+  screens: [{ name: 'SavedCards', getComponent: () => SavedCardsScreen }],
 };
