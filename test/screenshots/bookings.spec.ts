@@ -1,0 +1,54 @@
+import {
+  createCheckoutSteps,
+  getLateRentalOptions,
+} from '../e2e/support/checkoutSteps';
+import { bookRental, expect, test } from './support';
+
+test('no bookings', async ({ page, app, customer, t, captureScreen }) => {
+  const { openBookingsTab } = createCheckoutSteps(page, t);
+
+  await app.open();
+  await openBookingsTab();
+  await captureScreen('guest');
+
+  await app.open(customer);
+  await openBookingsTab();
+  await expect(
+    page.getByText(t('bookings:list.empty.any.message')),
+  ).toBeVisible();
+  await captureScreen('empty');
+});
+
+test('upcoming rentals', async ({ page, app, customer, t, captureScreen }) => {
+  const checkout = createCheckoutSteps(page, t);
+  const lateBooking = await bookRental(customer, getLateRentalOptions());
+  await bookRental(customer, {
+    vehicleId: 'jeep-avenger',
+    extraIds: ['child-seat'],
+  });
+  await app.open(customer);
+
+  await expect(page.getByText(t('bookings:nextTrip.view'))).toBeVisible();
+  await captureScreen('next-trip');
+
+  await checkout.openBookingsTab();
+  await expect(page.getByText('Jeep Avenger')).toBeVisible();
+  await captureScreen('upcoming');
+
+  await checkout.openBooking(lateBooking);
+  await captureScreen('rental');
+
+  await checkout.getButtonStartingWith(t('bookings:cancellation.open')).click();
+  await captureScreen('cancellation');
+
+  await checkout
+    .getButtonStartingWith(
+      t('bookings:cancellation.confirmWithFee', { amount: '' }),
+    )
+    .click();
+  await expect(
+    page.getByText(t('bookings:paymentStatus.partially_refunded')),
+  ).toBeVisible();
+  await page.getByText(t('bookings:timeline.title')).scrollIntoViewIfNeeded();
+  await captureScreen('cancelled');
+});
