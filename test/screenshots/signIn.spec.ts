@@ -3,6 +3,7 @@ import {
   getButton,
   getField,
   openSignIn,
+  signInWithPassword,
 } from '../e2e/support/accountSteps';
 import { createEmailAddress, expect, readEmailCode, test } from './support';
 
@@ -56,10 +57,7 @@ test('a customer resets a forgotten password', async ({
 }) => {
   await app.open();
   await openSignIn(page, t);
-  await getField(page, t('auth:email.label')).fill(customer.email);
-  await getButton(page, t('auth:email.usePassword')).click();
-  await getField(page, t('auth:password.label')).fill('incorrect-password');
-  await getButton(page, t('common:actions.signIn')).click();
+  await signInWithPassword(page, t, customer.email, 'incorrect-password');
   await expect(
     page.getByText(t('auth:errors.credentials_incorrect')),
   ).toBeVisible();

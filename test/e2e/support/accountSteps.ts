@@ -50,3 +50,10 @@ export async function takeIdentityPhotos(page, t, kinds) {
     await getButton(page, t('identity:review.accept')).click();
   }
 }
+
+export async function signInWithPassword(page, t, email, password) {
+  await getField(page, t('auth:email.label')).fill(email);
+  await getButton(page, t('auth:email.usePassword')).click();
+  await getField(page, t('auth:password.label')).fill(password);
+  await getButton(page, t('common:actions.signIn')).click();
+}

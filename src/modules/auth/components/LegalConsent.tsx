@@ -4,36 +4,49 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components';
+import type { LegalDocumentName } from '@/modules/profile/legal/legalDocument';
 import { sizes, spacing } from '@/theme';
 
-const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+function LegalLink({
+  document,
+}: {
+  document: LegalDocumentName;
+}): ReactElement {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      role="link"
+      style={styles.link}
+      onPress={() => navigation.navigate('Legal', { document })}
+    >
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={styles.linkLabel}
+      >
+        {t(`legal.${document}`)}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function LegalConsent(): ReactElement {
-  const { t } = useTranslation(['auth', 'profile']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('auth');
 
   return (
     <View style={styles.consent}>
       <Text variant="caption" color="textSecondary" align="center">
-        {t('consent')}
+        {t('consent.lead')}
       </Text>
       <View style={styles.links}>
-        {LEGAL_DOCUMENTS.map(document => (
-          <Touchable
-            key={document}
-            role="link"
-            style={styles.link}
-            onPress={() => navigation.navigate('Legal', { document })}
-          >
-            <Text
-              variant="caption"
-              color="textSecondary"
-              style={styles.linkLabel}
-            >
-              {t(`profile:legal.${document}`)}
-            </Text>
-          </Touchable>
-        ))}
+        <LegalLink document="terms" />
+        <Text variant="caption" color="textSecondary">
+          {t('consent.conjunction')}
+        </Text>
+        <LegalLink document="privacy" />
       </View>
     </View>
   );
@@ -41,16 +54,11 @@ export function LegalConsent(): ReactElement {
 
 const styles = StyleSheet.create({
   consent: { marginTop: 'auto' },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   linkLabel: { textDecorationLine: 'underline' },
 });

@@ -15,6 +15,14 @@ export interface ChecklistHeadingProps {
   vehicleModel: string | null;
 }
 
+const EMBLEMS = {
+  not_started: { icon: 'shield-checkmark', tone: 'primary' },
+  rejected: { icon: 'alert-circle', tone: 'error' },
+  licence_missing: { icon: 'shield-checkmark', tone: 'primary' },
+  licence_rejected: { icon: 'alert-circle', tone: 'error' },
+  licence_expiring: { icon: 'calendar', tone: 'warning' },
+} as const;
+
 export function ChecklistHeading({
   state,
   user,
@@ -38,8 +46,7 @@ export function ChecklistHeading({
   return (
     <>
       <IdentityHeading
-        icon={rejectReason === null ? 'shield-checkmark' : 'alert-circle'}
-        tone={rejectReason === null ? 'primary' : 'error'}
+        {...EMBLEMS[state]}
         title={t(`checklist.${state}.title`)}
         message={sentences.join(' ')}
       />

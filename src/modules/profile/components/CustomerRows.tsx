@@ -1,4 +1,9 @@
-import { isProfileComplete, MINUTE_MS, type User } from '@corsia/domain';
+import {
+  formatCardLabel,
+  isProfileComplete,
+  MINUTE_MS,
+  type User,
+} from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +14,7 @@ import {
   getIdentityState,
   type IdentityState,
 } from '@/modules/identity/identityState';
+import { useSavedCards } from '@/modules/wallet/hooks/useSavedCards';
 
 const BADGE_TONES: Record<IdentityState, BadgeTone> = {
   not_started: 'neutral',
@@ -24,6 +30,7 @@ export function CustomerRows({ user }: { user: User }): ReactElement {
   const { t } = useTranslation(['profile', 'identity']);
   const navigation = useNavigation();
   const identityState = getIdentityState(user, useNow(MINUTE_MS));
+  const defaultCard = useSavedCards().data?.[0];
   const { invoiceDetails } = user;
 
   return (
@@ -42,6 +49,7 @@ export function CustomerRows({ user }: { user: User }): ReactElement {
       <ListRow
         icon="card-outline"
         title={t('savedCards')}
+        value={defaultCard && formatCardLabel(defaultCard)}
         onPress={() => navigation.navigate('SavedCards')}
       />
       <ListRow
