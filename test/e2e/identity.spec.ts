@@ -98,10 +98,7 @@ test('a checkout is resumed from Home after a long review', async ({
       licence: { number: 'MI7654321B', expiryDate: '2040-05-20' },
     },
   });
-  await page
-    .getByRole('button', { name: /Volkswagen Golf/ })
-    .first()
-    .click();
+  await getButton(page, t('checkout:resume.action')).click();
 
   await expect(checkout.getConfirmButton()).toHaveAccessibleName(
     'Confirm · €144',

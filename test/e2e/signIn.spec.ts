@@ -1,3 +1,5 @@
+import { getAuth } from 'firebase-admin/auth';
+
 import { TEST_PASSWORD } from '../../dev/seed/logins';
 import { createEmailAddress, expect, test } from './support';
 import {
@@ -87,4 +89,21 @@ test('a password is changed with the current one', async ({
   await saveNewPassword(page, t);
 
   await expectNewPasswordToSignIn(page, app, t, customer.email);
+});
+
+test('a login that was not created through a code cannot sign in', async ({
+  page,
+  app,
+  customer,
+  t,
+}) => {
+  await getAuth().updateUser(customer.id, { emailVerified: false });
+  await app.open();
+  await openSignIn(page, t);
+
+  await signInWithPassword(page, t, customer.email, TEST_PASSWORD);
+
+  await expect(
+    page.getByText(/That email and password don't match/),
+  ).toBeVisible();
 });
