@@ -10,6 +10,11 @@ body,
   display: flex;
 }
 
+/* Stands in for the native launch screen while the modules load. */
+#root:empty {
+  background: #0a6a4b url('../favicon.svg') center / 120px no-repeat;
+}
+
 /* A phone shows no scrollbar track, and no focus ring inside a text field. */
 * {
   scrollbar-width: none;
@@ -50,4 +55,9 @@ body > div[style*='safe-area-inset-top'] {
   width: 134px;
   height: 5px;
   border-radius: 3px;
+}
+
+/* A phone's multiline text field grows with its text. */
+textarea {
+  field-sizing: content;
 }
