@@ -1,0 +1,200 @@
+import { findTrackedFlight, HOUR_MS, MINUTE_MS } from '@corsia/domain';
+
+import { reportFakeFlight } from '../../dev/fakes/fakeFlightClient';
+import { bookTransfer, createFlightNumber } from '../e2e/support/bookTransfer';
+import { createTransferSteps, startRide } from '../e2e/support/transferSteps';
+import { expect, test } from './support';
+
+function bookAirportPickup(customer) {
+  const scheduledAt = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + 30 * HOUR_MS;
+  return bookTransfer(customer, {
+    scheduledAt,
+    isAirportTransfer: true,
+    flightNumber: createFlightNumber(),
+  });
+}
+
+async function closeSheet(page, t) {
+  await page.getByRole('button', { name: t('common:actions.close') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('form', async ({ page, app, t, captureScreen }) => {
+  const transfer = createTransferSteps(page, t);
+  await app.open();
+  await transfer.openForm('chauffeur');
+  await captureScreen('form-empty');
+
+  await transfer.getButton('transfer:form.getQuote').click();
+  await captureScreen('form-errors');
+
+  await transfer.getButton('transfer:schedule.date').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen('schedule');
+  await closeSheet(page, t);
+
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen('airports');
+  await closeSheet(page, t);
+
+  await transfer.chooseAirportRoute();
+  await transfer.enterFlightNumber('611');
+  await expect(
+    page.getByText(t('transfer:errors.flight_number_invalid')),
+  ).toBeVisible();
+  await captureScreen('flight-error');
+  await closeSheet(page, t);
+
+  await transfer.enterFlightNumber('az 611');
+  await expect(page.getByText('10:05', { exact: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen('form');
+
+  await transfer.getButton('transfer:form.getQuote').click();
+  await expect(transfer.getOffers()).toHaveCount(4);
+  await captureScreen('quote');
+
+  await app.goOffline();
+  await expect(transfer.getContinueButton()).toBeDisabled();
+  await captureScreen('quote-offline');
+});
+
+test('addresses', async ({ page, app, t, captureScreen }) => {
+  const transfer = createTransferSteps(page, t);
+  await app.open();
+  await transfer.openForm('chauffeur');
+  await transfer.chooseAddress('pickup', 'colosseum', 'Colosseo');
+  await app.denyLocation();
+  await transfer.getButton('transfer:address.dropOff').click();
+  await transfer.getButton('transfer:address.currentPosition').click();
+  await expect(
+    page.getByText(t('transfer:address.locationDenied')),
+  ).toBeVisible();
+  await captureScreen('address-location-denied');
+
+  await transfer.getSearchBox().fill('firenze');
+  await expect(page.getByText(t('transfer:address.credit'))).toBeVisible();
+  await captureScreen('address-results');
+
+  await transfer.getSearchBox().fill('qwxz');
+  await expect(
+    page.getByText(t('transfer:address.noMatchTitle')),
+  ).toBeVisible();
+  await captureScreen('address-no-match');
+
+  await transfer.getSearchBox().fill('Via Roma 12, Como');
+  await page.getByRole('button', { name: /^Via Roma 12, Como/ }).click();
+  await expect(page.getByRole('heading', { name: 'Como' })).toBeVisible();
+  await captureScreen('address-pin');
+
+  await page.getByRole('button', { name: t('common:actions.back') }).click();
+  await app.goOffline();
+  await transfer.getSearchBox().fill('milano');
+  await expect(page.getByText(t('common:offline.message'))).toBeVisible();
+  await captureScreen('address-offline');
+});
+
+test(
+  'expired quote',
+  { tag: '@clock' },
+  async ({ page, app, clock, t, captureScreen }) => {
+    const transfer = createTransferSteps(page, t);
+    await app.open();
+    await transfer.openForm('chauffeur');
+    await transfer.chooseAirportRoute();
+    await transfer.increase('luggage', 3);
+    await transfer.getButton('transfer:form.getQuote').click();
+    await expect(transfer.getOffers()).toHaveCount(4);
+    await captureScreen('quote-luggage');
+
+    await clock.advanceBy(16 * MINUTE_MS);
+    await expect(transfer.getButton('transfer:quote.requote')).toBeVisible();
+    await captureScreen('quote-expired');
+  },
+);
+
+test('group request', async ({ page, app, customer, t, captureScreen }) => {
+  const transfer = createTransferSteps(page, t);
+  await app.open(customer);
+  await transfer.openForm('minibus');
+  await transfer.chooseAddress('pickup', 'milan', 'Milano, ');
+  await transfer.chooseAddress('dropOff', 'bellagio', 'Bellagio');
+  await page.getByRole('radio', { name: '30' }).click();
+  await page
+    .getByRole('radio', { name: t('transfer:occasions.wedding') })
+    .click();
+  await transfer
+    .getButton('transfer:form.requestQuote')
+    .scrollIntoViewIfNeeded();
+  await captureScreen('minibus');
+
+  await transfer.getButton('transfer:form.requestQuote').click();
+  await expect(transfer.getButton('transfer:group.send')).toBeVisible();
+  await captureScreen('group-request');
+
+  await transfer.getButton('transfer:group.send').click();
+  await expect(page.getByText(t('transfer:group.sentTitle'))).toBeVisible();
+  await captureScreen('group-request-sent');
+});
+
+test('flight', async ({ page, app, customer, t, captureScreen }) => {
+  const transfer = createTransferSteps(page, t);
+  const booking = await bookAirportPickup(customer);
+  await reportFakeFlight(findTrackedFlight(booking), 'delayed', 40);
+  await app.open(customer);
+  await transfer.openBooking(booking.reference);
+  await expect(
+    page.getByText(t('transfer:flight.late', { minuteCount: 40 })),
+  ).toBeVisible();
+  await captureScreen('flight-delayed');
+
+  await transfer
+    .getButton('transfer:details.urgentHelp')
+    .scrollIntoViewIfNeeded();
+  await captureScreen('trip-facts');
+
+  await reportFakeFlight(findTrackedFlight(booking), 'cancelled');
+  await page
+    .getByText(t('transfer:flight.cancelledNote'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('flight-cancelled');
+
+  await transfer.getButton('transfer:timeChange.flightTitle').click();
+  await transfer.enterFlightNumber('LH232');
+  await expect(transfer.getButton('transfer:timeChange.save')).toBeEnabled();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen('time-change');
+});
+
+test('live ride', async ({ page, app, agent, customer, t, captureScreen }) => {
+  const transfer = createTransferSteps(page, t);
+  const booking = await bookAirportPickup(customer);
+  const ride = await startRide(agent, booking);
+  await app.open(customer);
+  await transfer.openBooking(booking.reference);
+  await expect(transfer.getButton('transfer:details.followRide')).toBeVisible();
+  await captureScreen('driver-on-the-way');
+
+  await transfer.getButton('transfer:details.followRide').click();
+  await ride.postPosition({ lat: 45.66, lng: 8.7 }, Date.now() - 4 * MINUTE_MS);
+  await expect(page.getByRole('timer')).toBeVisible();
+  await captureScreen('ride-stale');
+
+  await ride.postPosition({ lat: 45.65, lng: 8.708 });
+  await expect(
+    page.getByRole('timer', {
+      name: t('transfer:ride.eta', { minuteCount: 9 }),
+    }),
+  ).toBeVisible();
+  await captureScreen('ride');
+
+  await ride.advanceTo('arrived');
+  await ride.advanceTo('in_progress');
+  await ride.postPosition({ lat: 45.57, lng: 8.9 });
+  await expect(
+    page.getByText(t('transfer:ride.statuses.in_progress')),
+  ).toBeVisible();
+  await app.goOffline();
+  await captureScreen('ride-offline');
+});
