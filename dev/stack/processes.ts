@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 250;
+const RETRY_DELAY_MS = 250;
 const STARTUP_TIMEOUT_MS = 180_000;
 
 const shutdownController = new AbortController();
@@ -101,7 +101,7 @@ export async function waitForHttpOk(url: string): Promise<void> {
     if (response?.ok) {
       return;
     }
-    await setTimeout(POLL_INTERVAL_MS);
+    await setTimeout(RETRY_DELAY_MS);
   }
   throw new Error(
     `${url} did not respond with 200 within ${STARTUP_TIMEOUT_MS} ms.`,

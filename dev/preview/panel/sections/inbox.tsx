@@ -7,7 +7,7 @@ import {
 } from '../../../stack/controlClient';
 import type { PanelSection } from '../panelSection';
 
-const POLL_INTERVAL_MS = 1_000;
+const INBOX_REFETCH_INTERVAL_MS = 1_000;
 
 function EmailItem({ email }: { email: InboxEmail }): ReactElement {
   const code = findEmailCode(email);
@@ -39,7 +39,7 @@ function Inbox(): ReactElement {
   const { data: emails = [], error } = useQuery({
     queryKey: ['emails'],
     queryFn: () => fetchEmails(),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: INBOX_REFETCH_INTERVAL_MS,
   });
 
   if (error) {
