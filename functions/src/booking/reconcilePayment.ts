@@ -5,11 +5,8 @@ import { logger } from 'firebase-functions';
 
 import type { ServerContext } from '../core/context';
 import { changeBooking } from './changeBooking';
-import {
-  type BookingUpdate,
-  readProviderUpdates,
-  runPaymentAction,
-} from './providerCalls';
+import { type BookingUpdate, readProviderUpdates } from './providerUpdates';
+import { runPaymentAction } from './runPaymentAction';
 import { applyDeadlines } from './state/transitions';
 
 /** Deadlines come first, so that an authorization never confirms a booking that has expired. */

@@ -34,7 +34,6 @@ function convertVoucher(voucher: Voucher, user: User): DiscountCode {
 
 async function assertCanBeReferred(
   database: Database,
-  transaction: Transaction,
   user: User,
   inviter: User,
 ): Promise<void> {
@@ -53,11 +52,10 @@ async function assertCanBeReferred(
       .where('userId', '==', user.id)
       .where('isCancelledForFree', '==', false)
       .limit(1),
-    transaction,
   );
   if (earlierBooking) {
     const referralReference = database.getReference('referrals', user.id);
-    const referral = (await transaction.get(referralReference)).data();
+    const referral = (await referralReference.get()).data();
     throw new ApiError(
       referral?.bookingId ? 'discount_code_used' : 'not_first_booking',
       `user ${user.id} already has booking ${earlierBooking.id}`,
@@ -65,10 +63,12 @@ async function assertCanBeReferred(
   }
 }
 
-/** Resolves a normalized `code` to the discount that `user` may take, or throws the refusal. */
+/**
+ * Resolves a normalized `code` to the discount that `user` may take, or throws the refusal. It locks
+ * nothing: only `user` can claim the result, and their checkouts run one at a time.
+ */
 export async function readDiscountCode(
   database: Database,
-  transaction: Transaction,
   user: User,
   code: string,
 ): Promise<DiscountCode> {
@@ -76,7 +76,7 @@ export async function readDiscountCode(
     throw createUnknownCodeError();
   }
   const [voucherSnapshot, [inviter]] = await Promise.all([
-    transaction.get(database.getReference('vouchers', code)),
+    database.getReference('vouchers', code).get(),
     listDocuments(
       database
         .getCollection('users')
@@ -92,7 +92,7 @@ export async function readDiscountCode(
   if (!inviter) {
     throw createUnknownCodeError();
   }
-  await assertCanBeReferred(database, transaction, user, inviter);
+  await assertCanBeReferred(database, user, inviter);
   return {
     kind: 'referral',
     code,
@@ -101,7 +101,6 @@ export async function readDiscountCode(
   };
 }
 
-/** `discountCode` must come from `readDiscountCode` in the same transaction. */
 export function claimDiscountCode(
   database: Database,
   transaction: Transaction,

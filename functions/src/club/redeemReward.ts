@@ -18,22 +18,23 @@ export function redeemReward(
   { requestId, rewardId }: ParsedInput<'redeemReward'>,
 ): Promise<Voucher> {
   return database.runTransaction(async transaction => {
-    const [userSnapshot, rewardSnapshot, [issuedVoucher]] = await Promise.all([
-      transaction.get(database.getReference('users', caller.id)),
+    // The lock on the user serializes their redemptions, so the query below needs no range lock.
+    const user = requireData(
+      await transaction.get(database.getReference('users', caller.id)),
+    );
+    const [rewardSnapshot, [issuedVoucher]] = await Promise.all([
       database.getReference('rewards', rewardId).get(),
       listDocuments(
         database
           .getCollection('vouchers')
           .where('userId', '==', caller.id)
           .where('requestId', '==', requestId),
-        transaction,
       ),
     ]);
     if (issuedVoucher) {
       return issuedVoucher;
     }
 
-    const user = requireData(userSnapshot);
     const reward = requireData(rewardSnapshot);
     const refusal = findRewardRefusal(reward, user);
     if (refusal) {

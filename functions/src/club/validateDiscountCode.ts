@@ -7,9 +7,10 @@ export async function validateDiscountCode(
   { database, user }: CustomerContext,
   input: ParsedInput<'validateDiscountCode'>,
 ): Promise<OperationResult<'validateDiscountCode'>> {
-  const { kind, code, valueCents } = await database.firestore.runTransaction(
-    transaction => readDiscountCode(database, transaction, user, input.code),
-    { readOnly: true },
+  const { kind, code, valueCents } = await readDiscountCode(
+    database,
+    user,
+    input.code,
   );
   return { kind, code, valueCents };
 }

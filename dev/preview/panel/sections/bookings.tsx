@@ -4,17 +4,14 @@ import {
   canChangeStatus,
   getNextRideStatus,
 } from '@corsia/domain';
-import { useQuery } from '@tanstack/react-query';
-import { limit, orderBy, where } from 'firebase/firestore';
 import type { ReactElement } from 'react';
 
-import { callAsAgent, listAsAgent } from '../agentClient';
+import { FAKE_DRIVER } from '../../../fakes/fakeDriver';
+import { callAsAgent } from '../agentClient';
 import { ActionButton } from '../components/ActionButton';
 import type { PanelSection } from '../panelSection';
-import { useCustomerId } from '../previewContext';
+import { useUpcomingBookings } from '../useUpcomingBookings';
 
-const MAX_BOOKING_COUNT = 5;
-const REFETCH_INTERVAL_MS = 2_000;
 const HANDOVER_ODOMETER_KM = 12_000;
 const EXTRA_KM = 80;
 
@@ -48,8 +45,7 @@ function advanceBooking(booking: Booking): Promise<Booking> {
     ? callAsAgent('advanceRide', { ...getTarget(booking), status })
     : callAsAgent('assignDriver', {
         ...getTarget(booking),
-        driverFirstName: 'Marco',
-        plate: 'GH482KL',
+        ...FAKE_DRIVER,
       });
 }
 
@@ -99,20 +95,7 @@ function BookingControls({ booking }: { booking: Booking }): ReactElement {
 }
 
 function UpcomingBookings(): ReactElement {
-  const customerId = useCustomerId();
-  const { data: bookings = [] } = useQuery({
-    queryKey: ['upcomingBookings', customerId],
-    queryFn: () =>
-      listAsAgent(
-        'bookings',
-        where('userId', '==', customerId),
-        where('isActive', '==', true),
-        orderBy('pickupAt'),
-        limit(MAX_BOOKING_COUNT),
-      ),
-    enabled: customerId !== null,
-    refetchInterval: REFETCH_INTERVAL_MS,
-  });
+  const bookings = useUpcomingBookings();
 
   if (bookings.length === 0) {
     return (
@@ -132,6 +115,6 @@ function UpcomingBookings(): ReactElement {
 
 export const section: PanelSection = {
   title: 'Bookings',
-  order: 40,
+  order: 35,
   Content: UpcomingBookings,
 };

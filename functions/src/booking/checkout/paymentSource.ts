@@ -5,14 +5,12 @@ import {
   type PaymentChoice,
   type User,
 } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../../core/database';
 import { createCardSource, type PaymentSource } from '../state/payments';
 
 export async function assertCanPayInPerson(
   database: Database,
-  transaction: Transaction,
   user: User,
   bookingType: Booking['type'],
 ): Promise<void> {
@@ -28,13 +26,12 @@ export async function assertCanPayInPerson(
       `identityStatus must be verified, but is ${user.identityStatus}`,
     );
   }
-  const unpaidBookings = await transaction.get(
-    database
-      .getCollection('bookings')
-      .where('userId', '==', user.id)
-      .where('hasUnpaidFee', '==', true)
-      .limit(1),
-  );
+  const unpaidBookings = await database
+    .getCollection('bookings')
+    .where('userId', '==', user.id)
+    .where('hasUnpaidFee', '==', true)
+    .limit(1)
+    .get();
   if (!unpaidBookings.empty) {
     throw new ApiError(
       'pay_in_person_blocked',
@@ -46,14 +43,13 @@ export async function assertCanPayInPerson(
 /** Checks that `user` may pay with `choice`. Resolves to `null` for payment in person. */
 export async function readPaymentSource(
   database: Database,
-  transaction: Transaction,
   user: User,
   bookingType: Booking['type'],
   choice: PaymentChoice,
 ): Promise<PaymentSource | null> {
   switch (choice.kind) {
     case 'in_person':
-      await assertCanPayInPerson(database, transaction, user, bookingType);
+      await assertCanPayInPerson(database, user, bookingType);
       return null;
     case 'saved_card': {
       const reference = database.getReference('savedCards', choice.savedCardId);

@@ -43,31 +43,21 @@ export async function retryPayment(
   const snapshot = await database.getReference('bookings', bookingId).get();
   await reconcileBooking(context, requireOwnedData(snapshot, user.id));
 
-  const retried = await changeBooking(
-    context,
-    bookingId,
-    async (booking, transaction) => {
-      const isPaid = !['pending_payment', 'cancelled'].includes(booking.status);
-      if (isPaid || booking.retryRequestIds.includes(requestId)) {
-        return booking;
-      }
-      const nowMs = clock.getNowMs();
-      assertCanRetry(booking, nowMs);
-      return startPaymentAttempt(
-        {
-          ...booking,
-          retryRequestIds: [...booking.retryRequestIds, requestId],
-        },
-        await readPaymentSource(
-          database,
-          transaction,
-          user,
-          booking.type,
-          payment,
-        ),
-        createCustomerOrigin(nowMs),
-      );
-    },
-  );
+  const retried = await changeBooking(context, bookingId, async booking => {
+    const isPaid = !['pending_payment', 'cancelled'].includes(booking.status);
+    if (isPaid || booking.retryRequestIds.includes(requestId)) {
+      return booking;
+    }
+    const nowMs = clock.getNowMs();
+    assertCanRetry(booking, nowMs);
+    return startPaymentAttempt(
+      {
+        ...booking,
+        retryRequestIds: [...booking.retryRequestIds, requestId],
+      },
+      await readPaymentSource(database, user, booking.type, payment),
+      createCustomerOrigin(nowMs),
+    );
+  });
   return reconcileBooking(context, retried);
 }

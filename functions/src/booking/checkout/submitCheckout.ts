@@ -9,12 +9,13 @@ import {
   type DiscountCode,
   isProfileComplete,
   MAX_PENDING_BOOKING_COUNT,
+  type User,
 } from '@corsia/domain';
 
 import { addPoints } from '../../club/addPoints';
 import { claimDiscountCode, readDiscountCode } from '../../club/discountCodes';
 import type { CustomerContext } from '../../core/context';
-import { requireData } from '../../core/database';
+import { encodeChanges, requireData } from '../../core/database';
 import { reconcileBooking } from '../reconcilePayment';
 import { deriveBooking } from '../state/deriveBooking';
 import {
@@ -39,17 +40,15 @@ function getBookingId(userId: string, requestId: string): string {
 
 async function assertBelowPendingLimit({
   database,
-  transaction,
   user,
 }: CheckoutScope): Promise<void> {
-  const pendingBookings = await transaction.get(
-    database
-      .getCollection('bookings')
-      .where('userId', '==', user.id)
-      .where('status', '==', 'pending_payment')
-      .select()
-      .limit(MAX_PENDING_BOOKING_COUNT),
-  );
+  const pendingBookings = await database
+    .getCollection('bookings')
+    .where('userId', '==', user.id)
+    .where('status', '==', 'pending_payment')
+    .select()
+    .limit(MAX_PENDING_BOOKING_COUNT)
+    .get();
   if (pendingBookings.size >= MAX_PENDING_BOOKING_COUNT) {
     throw new ApiError(
       'too_many_pending_bookings',
@@ -120,9 +119,9 @@ async function insertBooking(
     trip.type === 'rental'
       ? prepareRental(scope, trip)
       : prepareTransfer(scope, trip),
-    readPaymentSource(database, transaction, user, trip.type, payment),
+    readPaymentSource(database, user, trip.type, payment),
     checkout.discountCode
-      ? readDiscountCode(database, transaction, user, checkout.discountCode)
+      ? readDiscountCode(database, user, checkout.discountCode)
       : null,
     assertBelowPendingLimit(scope),
   ]);
@@ -143,6 +142,11 @@ async function insertBooking(
     nowMs,
   );
 
+  // This write serializes one customer's checkouts, so the queries above need no range locks.
+  transaction.update(
+    database.getReference('users', user.id),
+    encodeChanges<User>({ lastCheckoutAt: nowMs }),
+  );
   preparedTrip.reserve();
   claimDiscount(scope, booking);
   transaction.create(database.getReference('bookings', bookingId), booking);

@@ -15,11 +15,11 @@ export function confirmPayInPerson(
     context,
     'confirmPayInPerson',
     target,
-    async (booking, origin, transaction) => {
+    async (booking, origin) => {
       const user = requireData(
-        await transaction.get(database.getReference('users', booking.userId)),
+        await database.getReference('users', booking.userId).get(),
       );
-      await assertCanPayInPerson(database, transaction, user, booking.type);
+      await assertCanPayInPerson(database, user, booking.type);
       return startPaymentAttempt(booking, null, origin);
     },
   );

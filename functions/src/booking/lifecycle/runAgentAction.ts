@@ -6,7 +6,6 @@ import {
   isAgentActionAllowed,
   type RentalBooking,
 } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { AgentContext } from '../../core/context';
 import { assertRevision, changeBooking } from '../changeBooking';
@@ -44,23 +43,18 @@ export async function runAgentAction(
   change: (
     booking: Booking,
     origin: ChangeOrigin,
-    transaction: Transaction,
   ) => Booking | Promise<Booking>,
 ): Promise<Booking> {
-  const changed = await changeBooking(
-    context,
-    bookingId,
-    (booking, transaction) => {
-      assertRevision(booking, expectedRevision);
-      const origin = createAgentOrigin(context);
-      if (!isAgentActionAllowed(action, booking, origin.changedAt)) {
-        throw new ApiError(
-          'action_not_allowed',
-          `booking ${bookingId} in status ${booking.status} does not allow ${action}`,
-        );
-      }
-      return change(booking, origin, transaction);
-    },
-  );
+  const changed = await changeBooking(context, bookingId, booking => {
+    assertRevision(booking, expectedRevision);
+    const origin = createAgentOrigin(context);
+    if (!isAgentActionAllowed(action, booking, origin.changedAt)) {
+      throw new ApiError(
+        'action_not_allowed',
+        `booking ${bookingId} in status ${booking.status} does not allow ${action}`,
+      );
+    }
+    return change(booking, origin);
+  });
   return reconcileBooking(context, changed);
 }

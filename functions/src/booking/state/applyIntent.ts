@@ -79,13 +79,12 @@ function applyOpenIntent(
   if (intent.state === 'requires_action' && payment.purpose !== 'trip') {
     return applyDecline(booking, payment, 'authentication_failed');
   }
-  if (!isAwaitedAttempt(booking, payment)) {
-    return booking;
-  }
+  // Only an outcome clears the URL, so that a poll never closes a page that the customer is using.
   const needsCustomer =
-    intent.state === 'requires_action' ||
-    (intent.state === 'pending' && payment.cardProviderRef === null);
-  return { ...booking, paymentPageUrl: needsCustomer ? pageUrl : null };
+    intent.state === 'requires_action' || payment.cardProviderRef === null;
+  return needsCustomer && isAwaitedAttempt(booking, payment)
+    ? { ...booking, paymentPageUrl: pageUrl }
+    : booking;
 }
 
 function applyCancellation(booking: Booking, payment: Payment): Booking {

@@ -14,14 +14,9 @@ import {
   PaymentProviderError,
 } from '../providers/paymentProvider';
 import { ensureProviderCustomer } from '../wallet/ensureProviderCustomer';
-import { createPaymentPageUrl } from '../wallet/paymentSession';
-import { syncSavedCards } from '../wallet/syncSavedCards';
-import { applyIntent } from './state/applyIntent';
+import { type BookingUpdate, createIntentUpdate } from './providerUpdates';
 import { requirePayment } from './state/payments';
 import { applyRefundResult, requireRefund } from './state/refunds';
-
-/** Applies a provider's reply to the booking as it is by then, which may differ from before the call. */
-export type BookingUpdate = (booking: Booking, nowMs: number) => Booking;
 
 const MIN_INTENT_LIFETIME_MS = 5 * MINUTE_MS;
 
@@ -34,22 +29,6 @@ function requireIntentId({ id, intentId }: Payment): string {
     throw new Error(`payment ${id} has no intentId`);
   }
   return intentId;
-}
-
-function createIntentUpdate(
-  { settings }: ServerContext,
-  { id: paymentId, method, shouldSaveCard }: Payment,
-  intent: PaymentIntent,
-): BookingUpdate {
-  return (booking, nowMs) => {
-    const pageUrl = createPaymentPageUrl(settings, {
-      intentId: intent.id,
-      method,
-      shouldSaveCard,
-      language: booking.language,
-    });
-    return applyIntent(booking, { paymentId, intent, pageUrl }, nowMs);
-  };
 }
 
 async function createIntent(
@@ -183,32 +162,4 @@ export async function runPaymentAction(
   const payment = requirePayment(booking, action.paymentId);
   const intent = await runIntentAction(context, booking, payment, action);
   return createIntentUpdate(context, payment, intent);
-}
-
-/** Reads each payment and refund whose state can change with no call of ours. */
-export async function readProviderUpdates(
-  context: ServerContext,
-  { payments, refunds, userId }: Booking,
-): Promise<BookingUpdate[]> {
-  const { paymentProvider } = context;
-  const updates: BookingUpdate[] = [];
-
-  for (const payment of payments) {
-    if (payment.status === 'open' && payment.intentId !== null) {
-      const intent = await paymentProvider.getStatus(payment.intentId);
-      if (intent.state === 'authorized' && payment.shouldSaveCard) {
-        await syncSavedCards(context, userId);
-      }
-      updates.push(createIntentUpdate(context, payment, intent));
-    }
-  }
-  for (const refund of refunds) {
-    if (refund.status === 'pending' && refund.providerRefundId !== null) {
-      const result = await paymentProvider.getRefund(refund.providerRefundId);
-      updates.push((booking, nowMs) =>
-        applyRefundResult(booking, refund, result, nowMs),
-      );
-    }
-  }
-  return updates;
 }
