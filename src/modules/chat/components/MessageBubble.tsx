@@ -12,7 +12,12 @@ import { MessagePhoto } from './MessagePhoto';
 
 export const BUBBLE_TAIL_RADIUS = 6;
 
-function BookingLink({ booking }: { booking: AttachedBooking }): ReactElement {
+interface BookingLinkProps {
+  booking: AttachedBooking;
+  isQueued: boolean;
+}
+
+function BookingLink({ booking, isQueued }: BookingLinkProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -25,7 +30,7 @@ function BookingLink({ booking }: { booking: AttachedBooking }): ReactElement {
       onPress={() =>
         navigation.navigate('BookingOverview', { bookingId: booking.bookingId })
       }
-      style={styles.bookingLink}
+      style={[styles.bookingLink, isQueued && styles.queuedBookingLink]}
     >
       <Icon name="car-sport" size={15} color="onPrimary" />
       <Text
@@ -47,17 +52,18 @@ export function MessageBubble({
 }): ReactElement {
   const styles = useStyles();
   const { body, booking, isOwn, photo, state } = message;
+  const isQueued = isOwn && state === 'queued';
 
   return (
     <View
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.agent,
-        isOwn && state === 'queued' && styles.queued,
+        isQueued && styles.queued,
         photo && styles.withPhoto,
       ]}
     >
-      {booking && <BookingLink booking={booking} />}
+      {booking && <BookingLink booking={booking} isQueued={isQueued} />}
       {photo && <MessagePhoto source={photo} />}
       {body !== '' && (
         <Text
@@ -84,8 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: BUBBLE_TAIL_RADIUS,
     backgroundColor: colors.surface,
   },
-  // The lowest opacity at which the text keeps a contrast of 4.5.
-  queued: { opacity: 0.85 },
+  queued: { backgroundColor: colors.primaryMuted },
   withPhoto: { width: 232 },
   body: { paddingHorizontal: 10, paddingVertical: 6 },
   bookingLink: {
@@ -99,5 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.small,
     backgroundColor: colors.inverseOverlay,
   },
+  // The overlay on the muted bubble would leave the label a contrast below 4.5.
+  queuedBookingLink: { backgroundColor: colors.primary },
   bookingLabel: { flexGrow: 1, flexShrink: 1 },
 }));

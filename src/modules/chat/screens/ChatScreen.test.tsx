@@ -1,0 +1,183 @@
+import { ApiError, parseRomeTime } from '@corsia/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '../../../../test/app/renderApp';
+import { buildMessage, buildThread } from '../../../../test/factories/chat';
+import { createFakeClock, NOW_MS } from '../../../../test/factories/time';
+import { buildUser } from '../../../../test/factories/user';
+import * as messageBubble from '../components/MessageBubble';
+
+async function renderChat({ messages = [], thread = null, ...options } = {}) {
+  const app = await renderApp({
+    tab: 'Chat',
+    user: buildUser(),
+    snapshots: { subscribeToMessages: messages, subscribeToThread: thread },
+    ...options,
+  });
+  app.services.chat.createMessageId.mockReturnValue('queued-1');
+  return app;
+}
+
+function buildMessages(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildMessage({ id: `message-${index}`, sentAt: NOW_MS - index }),
+  );
+}
+
+const typeText = text =>
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+const pressButton = name =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+afterEach(() => jest.useRealTimers());
+
+test('asks a guest to sign in', async () => {
+  await renderApp({ tab: 'Chat' });
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('listens to one page of the thread', async () => {
+  const { services } = await renderChat({ messages: buildMessages(30) });
+
+  expect(
+    new Set(
+      services.chat.subscribeToMessages.mock.calls.map(
+        ([, maxCount]) => maxCount,
+      ),
+    ),
+  ).toEqual(new Set([30]));
+});
+
+test('listens to a second page once the customer scrolls to the oldest message', async () => {
+  const { services } = await renderChat({ messages: buildMessages(30) });
+
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Messages'), 'endReached'),
+  );
+
+  expect(services.chat.subscribeToMessages).toHaveBeenCalledWith(
+    'customer-1',
+    60,
+  );
+});
+
+test('shows the after-hours banner when 20:00 passes on the open screen', async () => {
+  jest.useFakeTimers();
+  const { clock } = await renderChat({
+    clock: createFakeClock(parseRomeTime('2027-01-11 19:59')),
+  });
+  expect(screen.queryByText(/Replies resume/)).toBeNull();
+
+  clock.advanceBy(60_000);
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+  expect(screen.getByText(/Replies resume at 8:00/)).toBeOnTheScreen();
+});
+
+test('a keystroke re-renders no message', async () => {
+  const renderBubble = jest.spyOn(messageBubble, 'MessageBubble');
+  await renderChat({ messages: buildMessages(3) });
+  await screen.findAllByText('Where do I meet the driver?');
+  expect(renderBubble).toHaveBeenCalled();
+  renderBubble.mockClear();
+
+  typeText('H');
+
+  expect(renderBubble).not.toHaveBeenCalled();
+});
+
+test('disables Send for blank text', async () => {
+  await renderChat();
+
+  typeText('  \n');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('names the limit for text that is too long', async () => {
+  await renderChat();
+
+  typeText('a'.repeat(4001));
+
+  expect(screen.getByText(/up to 4,000 characters/)).toBeOnTheScreen();
+});
+
+test('keeps the text when the phone cannot store it', async () => {
+  const { device } = await renderChat();
+  jest
+    .spyOn(device.fileStorage, 'writeText')
+    .mockRejectedValue(new Error('disk full'));
+
+  typeText('Hello');
+  await pressButton('Send');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+test('offers Settings when the photo library is denied', async () => {
+  const { device } = await renderChat();
+  jest
+    .spyOn(device.photoPicker, 'pickPhoto')
+    .mockResolvedValue({ status: 'denied' });
+
+  await pressButton('Add a photo');
+
+  expect(
+    screen.getByRole('button', { name: 'Open Settings' }),
+  ).toBeOnTheScreen();
+});
+
+describe('a refused message', () => {
+  async function sendRefusedMessage() {
+    const app = await renderChat();
+    app.services.chat.sendMessage.mockRejectedValueOnce(
+      new ApiError('forbidden', 'refused'),
+    );
+    typeText('Hello');
+    await pressButton('Send');
+    await screen.findByText(/Not sent/);
+    return app;
+  }
+
+  test('is sent again by Retry', async () => {
+    const { services } = await sendRefusedMessage();
+
+    await pressButton('Retry');
+
+    expect(services.chat.sendMessage).toHaveBeenCalledTimes(2);
+  });
+
+  test('is removed by Delete', async () => {
+    await sendRefusedMessage();
+
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Hello')).toBeNull();
+  });
+});
+
+test('marks replies as read while the thread is open', async () => {
+  const { services } = await renderChat({
+    thread: buildThread({ customerUnreadCount: 2 }),
+    operations: { markRepliesRead: () => null },
+  });
+
+  await waitFor(() =>
+    expect(services.api.callOperation).toHaveBeenCalledWith(
+      'markRepliesRead',
+      {},
+    ),
+  );
+});
+
+test('shows the number of unread replies on the tab', async () => {
+  await renderChat({
+    tab: 'Bookings',
+    thread: buildThread({ customerUnreadCount: 2 }),
+  });
+
+  expect(
+    await screen.findByRole('tab', { name: 'Chat, 2 new' }),
+  ).toBeOnTheScreen();
+});
