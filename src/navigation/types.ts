@@ -13,9 +13,7 @@ import type { AuthParamList } from '@/modules/auth/routes';
 import type { BookingsParamList } from '@/modules/bookings/routes';
 import type { ChatParamList } from '@/modules/chat/routes';
 import type { CheckoutParamList } from '@/modules/checkout/routes';
-import type { ClubParamList } from '@/modules/club/routes';
 import type { DocumentsParamList } from '@/modules/documents/routes';
-import type { HomeParamList } from '@/modules/home/routes';
 import type { IdentityParamList } from '@/modules/identity/routes';
 import type { ProfileParamList } from '@/modules/profile/routes';
 import type { RentalParamList } from '@/modules/rental/routes';
@@ -37,9 +35,7 @@ type StackParams = {
   BookingsParamList &
   ChatParamList &
   CheckoutParamList &
-  ClubParamList &
   DocumentsParamList &
-  HomeParamList &
   IdentityParamList &
   ProfileParamList &
   RentalParamList &

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components';
@@ -10,6 +10,9 @@ import { startAppRuntime } from '@/providers/startAppRuntime';
 import { createFakeClock } from '../factories/time';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeServices } from './fakeServices';
+
+// The first render of a screen also loads its modules, which takes longer than the default of 1 s.
+configure({ asyncUtilTimeout: 10_000 });
 
 const runtimes = [];
 

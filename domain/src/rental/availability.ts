@@ -39,6 +39,31 @@ function containsInstant(interval: Interval, epochMs: number): boolean {
   return interval.startMs <= epochMs && epochMs < interval.endMs;
 }
 
+/** The most intervals that overlap at one of `instants`. */
+function countPeakOverlap(intervals: Interval[], instants: number[]): number {
+  return Math.max(
+    0,
+    ...instants.map(
+      epochMs =>
+        intervals.filter(interval => containsInstant(interval, epochMs)).length,
+    ),
+  );
+}
+
+/** The fewest units that can serve every open reservation. */
+export function countRequiredUnits(
+  { reservations }: Pick<Inventory, 'reservations'>,
+  nowMs: number,
+): number {
+  const reserved = reservations.map(reservation =>
+    getReservedInterval(reservation, nowMs),
+  );
+  return countPeakOverlap(
+    reserved,
+    reserved.map(interval => interval.startMs),
+  );
+}
+
 /** True when some unit is free at every instant of `search`. */
 export function hasAvailableUnit(
   inventory: Inventory,
@@ -51,12 +76,8 @@ export function hasAvailableUnit(
   );
 
   // The number of reserved units rises only where an interval starts.
-  return [requested, ...reserved]
+  const startInstants = [requested, ...reserved]
     .map(interval => interval.startMs)
-    .filter(startMs => containsInstant(requested, startMs))
-    .every(
-      startMs =>
-        reserved.filter(interval => containsInstant(interval, startMs)).length <
-        inventory.unitCount,
-    );
+    .filter(startMs => containsInstant(requested, startMs));
+  return countPeakOverlap(reserved, startInstants) < inventory.unitCount;
 }
