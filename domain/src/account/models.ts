@@ -27,6 +27,8 @@ export interface User {
   pointsBalance: number;
   lifetimePoints: number;
   tier: Tier;
+  /** Written by each checkout, so that one customer's checkouts run one at a time. */
+  lastCheckoutAt: number | null;
   createdAt: number;
 }
 

@@ -25,6 +25,7 @@ export function buildNewUser(
     pointsBalance: 0,
     lifetimePoints: 0,
     tier: 'base',
+    lastCheckoutAt: null,
     ...fields,
   };
 }

@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { SentCode } from '../hooks/useCodeRequest';
@@ -11,6 +14,11 @@ type StepParamList = {
   Password: { email: string };
   Code: SentCode;
 };
+
+type StepProps<Name extends keyof StepParamList> = NativeStackScreenProps<
+  StepParamList,
+  Name
+>;
 
 const Stack = createNativeStackNavigator<StepParamList>();
 
@@ -29,7 +37,7 @@ export function CredentialSteps({
         name="Email"
         listeners={{ focus: () => onPasswordResetChange(false) }}
       >
-        {({ navigation }) => (
+        {({ navigation }: StepProps<'Email'>) => (
           <EmailStep
             onCodeSent={sentCode => navigation.navigate('Code', sentCode)}
             onUsePassword={email => navigation.navigate('Password', { email })}
@@ -40,7 +48,7 @@ export function CredentialSteps({
         name="Password"
         listeners={{ focus: () => onPasswordResetChange(false) }}
       >
-        {({ navigation, route }) => (
+        {({ navigation, route }: StepProps<'Password'>) => (
           <PasswordStep
             initialEmail={route.params.email}
             onResetCodeSent={sentCode => {
