@@ -28,6 +28,7 @@ export { LicencePlate } from './LicencePlate/LicencePlate';
 export { ListGroup } from './ListGroup/ListGroup';
 export { ListRow } from './ListRow/ListRow';
 export { Logo } from './Logo/Logo';
+export { OfflineBanner } from './OfflineBanner/OfflineBanner';
 export { OfflineState } from './OfflineState/OfflineState';
 export { OptionSheet, type SheetOption } from './OptionSheet/OptionSheet';
 export { Panel } from './Panel/Panel';

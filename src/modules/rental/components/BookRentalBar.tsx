@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Text } from '@/components';
+import { Banner, Button, OfflineBanner, Text } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -23,7 +23,7 @@ export function BookRentalBar({
 }: BookRentalBarProps): ReactElement {
   const { search, pickupBranch, returnBranch, selectedExtras, refusal } =
     results;
-  const { t } = useTranslation(['rental', 'common']);
+  const { t } = useTranslation('rental');
   const { formatPrice } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -31,13 +31,7 @@ export function BookRentalBar({
 
   return (
     <>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message={t('common:offline.title')}
-        />
-      )}
+      <OfflineBanner />
       {refusal && <Banner tone="error" message={getErrorMessage(refusal)} />}
       <View style={styles.row}>
         <View style={styles.half}>

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   Button,
   Card,
   EmptyState,
@@ -12,6 +11,7 @@ import {
   FormCell,
   FormColumns,
   FormRow,
+  OfflineBanner,
   QueryContent,
   Skeleton,
 } from '@/components';
@@ -58,7 +58,7 @@ function SearchFields({
 }): ReactElement {
   const { search, pickupBranch, returnBranch, refusals, refusal } =
     resolvedSearch;
-  const { t } = useTranslation(['rental', 'common']);
+  const { t } = useTranslation('rental');
   const { formatDay, formatPrice, formatTime } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const dispatch = useAppDispatch();
@@ -73,13 +73,7 @@ function SearchFields({
       <FormCard
         footer={
           <>
-            {!isOnline && (
-              <Banner
-                tone="warning"
-                icon="cloud-offline-outline"
-                message={t('common:offline.title')}
-              />
-            )}
+            <OfflineBanner />
             <Button
               icon="search"
               label={t('search.submit')}
