@@ -1,2 +1,4 @@
+export * from './fee';
 export * from './models';
 export * from './operations';
+export * from './terms';

@@ -1,15 +1,24 @@
-import type { VehicleCategory } from '../catalogue';
+import type { User } from '../account';
+import type { SubscriptionTerms } from './terms';
 
-export interface SubscriptionRequest {
+export const SUBSCRIPTION_REQUEST_STATUSES = [
+  'requested',
+  'quoted',
+  'accepted',
+  'declined',
+] as const;
+export type SubscriptionRequestStatus =
+  (typeof SUBSCRIPTION_REQUEST_STATUSES)[number];
+
+export interface SubscriptionRequest extends SubscriptionTerms {
   id: string;
   userId: string;
-  months: number;
-  kmPerYear: number;
-  category: VehicleCategory;
-  /** `YYYY-MM`. */
-  startMonth: string;
+  customer: Pick<User, 'firstName' | 'lastName' | 'email' | 'phone'>;
+  /** Indicative while the status is `requested`, and the agent's latest quote afterwards. */
   monthlyFeeCents: number;
-  status: 'requested' | 'quoted' | 'accepted' | 'declined';
+  /** How many quotes the agents have sent. Each has its own chat card. */
+  quoteCount: number;
+  status: SubscriptionRequestStatus;
   createdAt: number;
 }
 

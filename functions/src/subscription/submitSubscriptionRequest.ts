@@ -1,0 +1,51 @@
+import {
+  ApiError,
+  calculateMonthlyFee,
+  listStartMonths,
+  type ParsedInput,
+  type SubscriptionRequest,
+} from '@corsia/domain';
+
+import type { CustomerContext } from '../core/context';
+import { createIfAbsent } from '../core/createIfAbsent';
+import { requireData } from '../core/database';
+import { consumeHourlyLimit, type HourlyLimit } from '../core/rateLimit';
+
+const SUBSCRIPTION_REQUEST_LIMIT: HourlyLimit = {
+  name: 'submitSubscriptionRequest',
+  maxRequestCount: 10,
+  errorCode: 'subscription_request_limit_reached',
+};
+
+export async function submitSubscriptionRequest(
+  context: CustomerContext,
+  { requestId, ...terms }: ParsedInput<'submitSubscriptionRequest'>,
+): Promise<SubscriptionRequest> {
+  const { clock, database, user } = context;
+  const nowMs = clock.getNowMs();
+  const startMonths = listStartMonths(nowMs);
+  if (!startMonths.includes(terms.startMonth)) {
+    throw new ApiError(
+      'start_month_unavailable',
+      `startMonth must be one of ${startMonths.join(', ')}, received ${terms.startMonth}`,
+    );
+  }
+  await consumeHourlyLimit(context, SUBSCRIPTION_REQUEST_LIMIT, user.id);
+
+  const { firstName, lastName, email, phone } = user;
+  const reference = database.getReference(
+    'subscriptionRequests',
+    `${user.id}_${requestId}`,
+  );
+  await createIfAbsent(reference, {
+    ...terms,
+    id: reference.id,
+    userId: user.id,
+    customer: { firstName, lastName, email, phone },
+    monthlyFeeCents: calculateMonthlyFee(terms),
+    quoteCount: 0,
+    status: 'requested',
+    createdAt: nowMs,
+  });
+  return requireData(await reference.get());
+}
