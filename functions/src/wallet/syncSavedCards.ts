@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { isSameCard } from '@corsia/domain';
 
 import type { ServerContext } from '../core/context';
@@ -30,29 +32,36 @@ export async function syncSavedCards(
         .some(newerCard => isSameCard(card, newerCard)),
   );
 
+  const storedCards = await listSavedCards(database, userId);
+  const storedDefault = storedCards.find(card => card.isDefault);
+  const defaultCard =
+    cards.find(card => storedDefault && isSameCard(card, storedDefault)) ??
+    cards.at(-1);
+
+  const savedCards = cards.map(card => ({
+    ...card,
+    id: card.providerRef,
+    userId,
+    isDefault: card === defaultCard,
+  }));
+  const removedCards = storedCards.filter(
+    ({ id }) => !savedCards.some(card => card.id === id),
+  );
+  const changedCards = savedCards.filter(
+    card =>
+      !storedCards.some(storedCard => isDeepStrictEqual(storedCard, card)),
+  );
+
   await database.runTransaction(async transaction => {
     // The account may have been deleted during the provider call.
     if (!(await transaction.get(userReference)).exists) {
       return;
     }
-    const storedCards = await listSavedCards(database, userId, transaction);
-    const storedDefault = storedCards.find(card => card.isDefault);
-    const defaultCard =
-      cards.find(card => storedDefault && isSameCard(card, storedDefault)) ??
-      cards.at(-1);
-
-    for (const { id } of storedCards) {
-      if (!cards.some(card => card.providerRef === id)) {
-        transaction.delete(database.getReference('savedCards', id));
-      }
+    for (const { id } of removedCards) {
+      transaction.delete(database.getReference('savedCards', id));
     }
-    for (const card of cards) {
-      transaction.set(database.getReference('savedCards', card.providerRef), {
-        ...card,
-        id: card.providerRef,
-        userId,
-        isDefault: card === defaultCard,
-      });
+    for (const card of changedCards) {
+      transaction.set(database.getReference('savedCards', card.id), card);
     }
   });
 }

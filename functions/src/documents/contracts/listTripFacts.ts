@@ -24,7 +24,7 @@ export interface TripFact {
 }
 
 function formatMoment(epochMs: number, language: Language): string {
-  return `${formatDocumentDate(epochMs, language)}, ${formatRomeTime(epochMs, TIME_PATTERN)}`;
+  return `${formatDocumentDate(epochMs, language)} · ${formatRomeTime(epochMs, TIME_PATTERN)}`;
 }
 
 function listRentalFacts(booking: RentalBooking): TripFact[] {

@@ -1,7 +1,6 @@
 import type { Invoice } from '@corsia/domain';
 
 import type { ServerContext } from '../../core/context';
-import { listDocuments } from '../../core/database';
 import type { BookingListener } from '../../core/feature';
 import { buildInvoice, getInvoiceId } from './buildInvoice';
 import { issueInvoices } from './issueInvoices';
@@ -21,10 +20,12 @@ function queueInvoices(
     const user = (
       await transaction.get(database.getReference('users', booking.userId))
     ).data();
-    const invoices = await listDocuments(
-      database.getCollection('invoices').where('bookingId', '==', bookingId),
-      transaction,
+    const snapshots = await transaction.getAll(
+      ...booking.settlements.map(({ id }) =>
+        database.getReference('invoices', getInvoiceId(bookingId, id)),
+      ),
     );
+    const invoices = snapshots.flatMap(snapshot => snapshot.data() ?? []);
     const findInvoice = (settlementId: string | null): Invoice | undefined =>
       invoices.find(
         ({ id }) =>

@@ -41,6 +41,7 @@ export interface Frame {
 }
 
 const LINE_GAP = 2;
+const TABULAR_FIGURES: PDFKit.Mixins.OpenTypeFeatures[] = ['tnum'];
 
 /** Inter has no glyphs for emoji, or for scripts other than these. */
 const UNSUPPORTED_TEXT =
@@ -81,6 +82,7 @@ export function drawRuns(
       width,
       height: pdf.page.height,
       align: run.align,
+      features: run.align === 'right' ? TABULAR_FIGURES : undefined,
       lineGap: LINE_GAP,
     });
   }
