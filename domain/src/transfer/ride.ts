@@ -32,6 +32,11 @@ export const plateSchema = z
   .transform(plate => plate.toUpperCase().replace(/[\s.-]/g, ''))
   .pipe(z.string().regex(/^[A-Z0-9]{4,10}$/, { error: 'plate_invalid' }));
 
+/** Spaces a current Italian plate as it is printed: `GT 482 KM`. */
+export function formatPlate(plate: string): string {
+  return plate.replace(/^([A-Z]{2})(\d{3})([A-Z]{2})$/, '$1 $2 $3');
+}
+
 /** The body that a driver client posts. `recordedAt` is in epoch milliseconds. */
 export const driverPositionSchema = z.object({
   bookingId: documentIdSchema,

@@ -1,4 +1,4 @@
-import type { TransferBooking } from '@corsia/domain';
+import { formatPlate, type TransferBooking } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ export function TransferDriverRow({
           {t('ride.yourChauffeur')}
         </Text>
       </View>
-      <LicencePlate plate={driver.plate} />
+      <LicencePlate plate={formatPlate(driver.plate)} />
     </View>
   );
 }

@@ -8,7 +8,9 @@ import {
 } from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useServerClock } from '@/hooks/useServerClock';
@@ -70,6 +72,7 @@ function selectValues(
 
 /** The draft lives in the store, because other screens choose its addresses and Home remembers it. */
 export function useTransferForm(mode: TransferMode): TransferFormState {
+  const { t } = useTranslation('transfer');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const clock = useServerClock();
@@ -97,6 +100,9 @@ export function useTransferForm(mode: TransferMode): TransferFormState {
     const parsed = transferSearchSchema.safeParse(values);
     if (parsed.success && !schedule.timeError && !schedule.flightError) {
       quoteRequest.requestQuote(parsed.data);
+    } else {
+      // The invalid field may have scrolled out of view.
+      showToast(t('form.invalid'), 'error');
     }
   }
 

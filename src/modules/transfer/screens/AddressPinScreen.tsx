@@ -10,15 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Panel,
-  Screen,
-  Skeleton,
-  Text,
-  TextField,
-  useBottomInset,
-} from '@/components';
+import { Button, Screen, Skeleton, Text, TextField } from '@/components';
 import type { MapViewport } from '@/device/map';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -26,9 +18,10 @@ import { useServices } from '@/hooks/useServices';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectTransferDraft } from '@/store/transferForm.slice';
-import { createThemedStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { MapControls, useMapInsets } from '../components/MapControls';
+import { MapPanel } from '../components/MapPanel';
 import { RequestNotice } from '../components/RequestNotice';
 import { useChooseAddress } from '../hooks/useChooseAddress';
 import { getCoordinates } from '../utils/getCoordinates';
@@ -39,6 +32,7 @@ const ITALY_VIEWPORT: MapViewport = {
   radiusKm: 500,
 };
 const TOWN_RADIUS_KM = 2;
+const MIN_MAP_HEIGHT = 140;
 
 export function AddressPinScreen({
   route,
@@ -49,13 +43,11 @@ export function AddressPinScreen({
     street: suggestedStreet,
   } = route.params;
   const { t } = useTranslation(['transfer', 'common']);
-  const styles = useStyles();
   const { MapView } = useDevice();
   const { api } = useServices();
   const getErrorMessage = useErrorMessage();
   const chooseAddress = useChooseAddress(field);
   const mapInsets = useMapInsets();
-  const bottomInset = useBottomInset();
   const draftAddress = useAppSelector(selectTransferDraft)[field];
 
   // With no suggestion, the screen adjusts the address that the form already holds.
@@ -119,9 +111,7 @@ export function AddressPinScreen({
         />
         <MapControls />
       </View>
-      <Panel
-        style={[styles.panel, { paddingBottom: bottomInset + spacing.sm }]}
-      >
+      <MapPanel>
         <View style={styles.heading}>
           {locationQuery.isLoading ? (
             <Skeleton width="50%" height={28} />
@@ -166,13 +156,12 @@ export function AddressPinScreen({
             onPress={() => location && confirmLocation(location)}
           />
         )}
-      </Panel>
+      </MapPanel>
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  map: { flex: 1 },
-  panel: { flexGrow: 0, backgroundColor: colors.surface },
+const styles = StyleSheet.create({
+  map: { flex: 1, minHeight: MIN_MAP_HEIGHT },
   heading: { gap: spacing.xxs },
-}));
+});

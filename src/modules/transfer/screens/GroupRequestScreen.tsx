@@ -1,4 +1,6 @@
 import {
+  CHAT_CLOSING_HOUR,
+  CHAT_OPENING_HOUR,
   GROUP_QUOTE_VALIDITY_HOURS,
   type GroupRequestReason,
   isAirportArrival,
@@ -94,6 +96,8 @@ export function GroupRequestScreen({
           illustrationKey="minibus-white"
           title={t('group.sentTitle')}
           message={t('group.sentMessage', {
+            openingHour: CHAT_OPENING_HOUR,
+            closingHour: CHAT_CLOSING_HOUR,
             hourCount: GROUP_QUOTE_VALIDITY_HOURS,
           })}
         />

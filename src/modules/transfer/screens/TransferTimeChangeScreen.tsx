@@ -1,5 +1,6 @@
 import {
   calculateSchedule,
+  FREE_CANCELLATION_HOURS,
   getFreeCancellationEndsAt,
   getScheduledAt,
   type TransferBooking,
@@ -160,7 +161,12 @@ function TimeChangeForm({
         })}
       />
       {isChanged && getFreeCancellationEndsAt(pickupAt) < clock.getNowMs() && (
-        <Banner tone="warning" message={t('timeChange.lastChange')} />
+        <Banner
+          tone="warning"
+          message={t('timeChange.lastChange', {
+            hourCount: FREE_CANCELLATION_HOURS,
+          })}
+        />
       )}
     </Screen>
   );

@@ -23,7 +23,7 @@ export function AddressShortcuts({
 }: {
   field: AddressField;
 }): ReactElement {
-  const { t } = useTranslation(['transfer', 'common']);
+  const { t } = useTranslation('transfer');
   const navigation = useNavigation();
   const { externalApps, geolocation } = useDevice();
   const chooseAddress = useChooseAddress(field);
@@ -53,7 +53,7 @@ export function AddressShortcuts({
           icon="navigate-outline"
           message={t('address.locationDenied')}
           action={{
-            label: t('common:actions.openSettings'),
+            label: t('address.settings'),
             onPress: () => void externalApps.openSettings(),
           }}
         />

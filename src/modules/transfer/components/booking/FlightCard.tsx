@@ -3,6 +3,7 @@ import {
   calculatePickupAfterLanding,
   type FlightStatus,
   getExpectedArrival,
+  isRideLive,
   type TrackedFlight,
   type TransferBooking,
 } from '@corsia/domain';
@@ -47,7 +48,11 @@ export function FlightCard({
 
   function describeConsequence(): string {
     if (isCancelled) {
-      return t('flight.cancelledNote');
+      return t(
+        isRideLive(booking)
+          ? 'flight.cancelledUnderWayNote'
+          : 'flight.cancelledNote',
+      );
     }
     return hasNewPickup
       ? t('flight.movedNote', { price: formatPrice(booking.totalCents) })

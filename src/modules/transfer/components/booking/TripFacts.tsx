@@ -1,5 +1,6 @@
 import {
   canChangeTransferTime,
+  formatPhoneNumber,
   getIncludedWaitingMinutes,
   MINUTE_MS,
   type TransferBooking,
@@ -8,7 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow } from '@/components';
+import { ListGroup, ListRow, showToast } from '@/components';
 import { useDevice } from '@/hooks/useDevice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -28,6 +29,12 @@ export function TripFacts({
   const nowMs = useNow(MINUTE_MS);
   const partySummary = usePartySummary(trip);
 
+  function callOperator(): void {
+    externalApps
+      .openDialer(trip.operatorPhone)
+      .catch(() => showToast(t('details.callFailed'), 'error'));
+  }
+
   return (
     <ListGroup>
       <ListRow
@@ -45,7 +52,7 @@ export function TripFacts({
       )}
       {isActive && (
         <ListRow
-          icon="pin-outline"
+          icon="location-outline"
           title={t(
             trip.pickup.airportCode
               ? 'details.airportMeeting'
@@ -84,8 +91,8 @@ export function TripFacts({
         <ListRow
           icon="call-outline"
           title={t('details.urgentHelp')}
-          subtitle={trip.operatorPhone}
-          onPress={() => void externalApps.openDialer(trip.operatorPhone)}
+          subtitle={formatPhoneNumber(trip.operatorPhone)}
+          onPress={callOperator}
         />
       )}
     </ListGroup>

@@ -1,4 +1,7 @@
-import { calculatePickupAfterLanding } from '@corsia/domain';
+import {
+  calculatePickupAfterLanding,
+  PICKUP_AFTER_LANDING_MINUTES,
+} from '@corsia/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +33,7 @@ export function AirportFields({
   function describeAirportTransfer(): string {
     if (schedule.isArrival) {
       return t('airport.arrivalSummary', {
+        minuteCount: PICKUP_AFTER_LANDING_MINUTES,
         time: formatTime(calculatePickupAfterLanding(schedule.scheduledAt)),
       });
     }

@@ -40,7 +40,10 @@ export function AirportSheet({
   function chooseAirport(address: Address): void {
     // The other address moves to the free end of the trip, instead of being overwritten.
     const otherField = field === 'pickup' ? 'dropOff' : 'pickup';
-    if (airportField ? airportField === otherField : !draft[otherField]) {
+    const shouldSwap = airportField
+      ? airportField === otherField
+      : draft[field] !== null && draft[otherField] === null;
+    if (shouldSwap) {
       dispatch(transferFormActions.swapAddresses());
     }
     dispatch(transferFormActions.chooseAddress({ field, address }));

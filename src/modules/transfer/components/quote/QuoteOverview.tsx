@@ -1,7 +1,12 @@
-import { formatRouteTitle, listClassOffers, type Quote } from '@corsia/domain';
+import {
+  formatRouteTitle,
+  listClassOffers,
+  type Quote,
+  VEHICLE_CLASS_SPECS,
+} from '@corsia/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Badge, Banner, Panel, Screen, Text } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -33,10 +38,16 @@ export function QuoteOverview({
   const [chosenClass, setChosenClass] = useState(quote.search.preferredClass);
   const offers = listClassOffers(quote);
   const selectedOffer =
-    offers.find(offer => offer.vehicleClass === chosenClass) ?? offers[0];
+    offers.find(offer => offer.vehicleClass === chosenClass) ??
+    offers.find(
+      offer =>
+        trip.luggage <= VEHICLE_CLASS_SPECS[offer.vehicleClass].maxLuggage,
+    ) ??
+    offers[0];
 
   return (
     <Screen
+      scrollable={false}
       padded={false}
       footer={
         selectedOffer && (
@@ -51,55 +62,64 @@ export function QuoteOverview({
     >
       <RouteMap trip={trip} />
       <MapControls />
-      <Panel>
-        <View style={styles.heading}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="headline">
-              {formatRouteTitle(trip)}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {`${formatDateTime(quote.pickupAt)} · ${routeSummary}`}
-            </Text>
-          </View>
-          {isBooked && <Badge label={t('quote.booked')} />}
-          {isExpired && <Badge tone="warning" label={t('quote.expired')} />}
-          {!isBooked && !isExpired && (
-            <QuoteCountdown expiresAt={quote.expiresAt} />
-          )}
-        </View>
-        {isExpired && (
-          <Banner tone="warning" message={t('quote.expiredMessage')} />
-        )}
-        <View
-          role="radiogroup"
-          aria-label={t('form.vehicleClass')}
-          style={styles.offers}
+      <Panel style={styles.panel}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
         >
-          {offers.map(offer => (
-            <ClassOfferCard
-              key={offer.vehicleClass}
-              offer={offer}
-              quote={quote}
-              selected={!isExpired && offer === selectedOffer}
-              disabled={isExpired}
-              onPress={() => setChosenClass(offer.vehicleClass)}
-            />
-          ))}
-        </View>
-        {!isExpired && (
-          <Banner
-            tone="success"
-            message={t(
-              trip.flightId ? 'quote.fixedPriceWithFlight' : 'quote.fixedPrice',
+          <View style={styles.heading}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="headline">
+                {formatRouteTitle(trip)}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {`${formatDateTime(quote.pickupAt)} · ${routeSummary}`}
+              </Text>
+            </View>
+            {isBooked && <Badge label={t('quote.booked')} />}
+            {isExpired && <Badge tone="warning" label={t('quote.expired')} />}
+            {!isBooked && !isExpired && (
+              <QuoteCountdown expiresAt={quote.expiresAt} />
             )}
-          />
-        )}
+          </View>
+          {isExpired && (
+            <Banner tone="warning" message={t('quote.expiredMessage')} />
+          )}
+          <View
+            role="radiogroup"
+            aria-label={t('form.vehicleClass')}
+            style={styles.offers}
+          >
+            {offers.map(offer => (
+              <ClassOfferCard
+                key={offer.vehicleClass}
+                offer={offer}
+                quote={quote}
+                selected={!isExpired && offer === selectedOffer}
+                disabled={isExpired}
+                onPress={() => setChosenClass(offer.vehicleClass)}
+              />
+            ))}
+          </View>
+          {!isExpired && (
+            <Banner
+              tone="success"
+              message={t(
+                trip.flightId
+                  ? 'quote.fixedPriceWithFlight'
+                  : 'quote.fixedPrice',
+              )}
+            />
+          )}
+        </ScrollView>
       </Panel>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { flex: 1, padding: 0 },
+  content: { gap: spacing.md, padding: spacing.gutter },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   titles: { flex: 1, gap: spacing.xxs },
   offers: { gap: spacing.sm },

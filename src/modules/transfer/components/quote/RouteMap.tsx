@@ -7,9 +7,9 @@ import { useDevice } from '@/hooks/useDevice';
 import { getCoordinates } from '../../utils/getCoordinates';
 import { useMapInsets } from '../MapControls';
 
-const VISIBLE_HEIGHT = 140;
+const VISIBLE_HEIGHT = 116;
 
-/** A still map of a trip, at the top of a scrolling screen. */
+/** A still map of a trip. */
 export function RouteMap({
   trip,
 }: {

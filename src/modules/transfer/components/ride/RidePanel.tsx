@@ -1,4 +1,5 @@
 import {
+  formatPlate,
   getRideTarget,
   isRideLive,
   type TransferBooking,
@@ -6,13 +7,15 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, Panel, Text, useBottomInset } from '@/components';
+import { Button, Divider, showToast, Text } from '@/components';
 import { useDevice } from '@/hooks/useDevice';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+import { MapPanel } from '../MapPanel';
 import { TransferDriverRow } from '../TransferDriverRow';
 import { TransferProgress } from '../TransferProgress';
 import { PositionNotice } from './PositionNotice';
@@ -25,11 +28,10 @@ export function RidePanel({
 }): ReactElement {
   const { id: bookingId, reference, status, trip, driver } = booking;
   const { t } = useTranslation('transfer');
-  const styles = useStyles();
   const { formatDateTime } = useFormatters();
+  const getErrorMessage = useErrorMessage();
   const navigation = useNavigation();
   const { share } = useDevice();
-  const bottomInset = useBottomInset();
   const target = getRideTarget(booking);
   const isMeetingAtAirport =
     target === trip.pickup && target.airportCode !== null;
@@ -38,82 +40,69 @@ export function RidePanel({
     firstName,
     plate,
   }: NonNullable<TransferBooking['driver']>): void {
-    void share.shareText(
-      t('ride.shareMessage', {
-        pickup: trip.pickup.label,
-        dropOff: trip.dropOff.label,
-        time: formatDateTime(booking.pickupAt),
-        firstName,
-        plate,
-      }),
-    );
+    share
+      .shareText(
+        t('ride.shareMessage', {
+          pickup: trip.pickup.label,
+          dropOff: trip.dropOff.label,
+          time: formatDateTime(booking.pickupAt),
+          firstName,
+          plate: formatPlate(plate),
+        }),
+      )
+      .catch((error: unknown) => showToast(getErrorMessage(error), 'error'));
   }
 
   return (
-    <Panel style={styles.panel}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: bottomInset + spacing.sm },
-        ]}
-      >
-        <View style={styles.row}>
-          <View style={styles.fill}>
-            <Text role="heading" aria-live="polite" variant="title">
-              {t(`ride.statuses.${status}`, { firstName: driver?.firstName })}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {isMeetingAtAirport
-                ? `${target.label} · ${t('details.arrivalsHall')}`
-                : target.label}
-            </Text>
-          </View>
-          {(status === 'en_route' || status === 'in_progress') && (
-            <RideEta bookingId={bookingId} />
-          )}
+    <MapPanel>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <Text role="heading" aria-live="polite" variant="title">
+            {t(`ride.statuses.${status}`, { firstName: driver?.firstName })}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {isMeetingAtAirport
+              ? `${target.label} · ${t('details.arrivalsHall')}`
+              : target.label}
+          </Text>
         </View>
-        {isRideLive(booking) && <PositionNotice bookingId={bookingId} />}
-        <TransferProgress booking={booking} />
-        <Divider />
-        {driver && <TransferDriverRow driver={driver} />}
-        <View style={styles.row}>
+        {(status === 'en_route' || status === 'in_progress') && (
+          <RideEta bookingId={bookingId} />
+        )}
+      </View>
+      {isRideLive(booking) && <PositionNotice bookingId={bookingId} />}
+      <TransferProgress booking={booking} />
+      <Divider />
+      {driver && <TransferDriverRow driver={driver} />}
+      <View style={styles.row}>
+        <Button
+          variant="tonal"
+          icon="chatbubble-ellipses-outline"
+          label={t('ride.chat')}
+          style={styles.fill}
+          onPress={() =>
+            navigation.navigate(
+              'Tabs',
+              { screen: 'Chat', params: { bookingId, reference } },
+              { pop: true },
+            )
+          }
+        />
+        {driver && booking.isActive && (
           <Button
             variant="tonal"
-            icon="chatbubble-ellipses-outline"
-            label={t('ride.chat')}
+            icon="share-outline"
+            label={t('ride.share')}
             style={styles.fill}
-            onPress={() =>
-              navigation.navigate(
-                'Tabs',
-                { screen: 'Chat', params: { bookingId, reference } },
-                { pop: true },
-              )
-            }
+            onPress={() => shareTrip(driver)}
           />
-          {driver && booking.isActive && (
-            <Button
-              variant="tonal"
-              icon="share-outline"
-              label={t('ride.share')}
-              style={styles.fill}
-              onPress={() => shareTrip(driver)}
-            />
-          )}
-        </View>
-      </ScrollView>
-    </Panel>
+        )}
+      </View>
+    </MapPanel>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  panel: {
-    flexGrow: 0,
-    flexShrink: 1,
-    padding: 0,
-    backgroundColor: colors.surface,
-  },
-  content: { gap: spacing.lg, padding: spacing.gutter },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-}));
+});
