@@ -60,7 +60,7 @@ function BookingControls({ booking }: { booking: Booking }): ReactElement {
   const isUnpaid = booking.status === 'pending_payment';
 
   return (
-    <div>
+    <>
       <div className="row">
         <strong>{booking.reference}</strong>
         <span className="badge">
@@ -90,7 +90,7 @@ function BookingControls({ booking }: { booking: Booking }): ReactElement {
           onPress={() => callAsAgent('cancelAsAgent', getTarget(booking))}
         />
       </div>
-    </div>
+    </>
   );
 }
 
