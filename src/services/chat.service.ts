@@ -1,8 +1,8 @@
 import { ApiError, type ChatMessage, type ChatThread } from '@corsia/domain';
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
-  FirestoreError,
   getDocFromServer,
   limit,
   orderBy,
@@ -62,7 +62,7 @@ export function createChatService({
       );
     } catch (error) {
       const isRefused =
-        error instanceof FirestoreError && error.code === 'permission-denied';
+        error instanceof FirebaseError && error.code === 'permission-denied';
       throw isRefused
         ? new ApiError('forbidden', `the rules refused message ${id}`)
         : error;

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { resolve } from 'node:path';
+
+const PHOTO_PATH = resolve('src/assets/vehicles/hatchback-blue.webp');
+
+/** Drives the Chat tab. */
+export function createChatDriver(page, t) {
+  const thread = page.getByRole('log', { name: t('chat:messages') });
+  const input = page.getByRole('textbox', { name: t('chat:composer.label') });
+
+  return {
+    thread,
+    input,
+    open: () => page.getByRole('tab', { name: t('tabs.chat') }).click(),
+    async sendText(text: string) {
+      await input.fill(text);
+      await page
+        .getByRole('button', { name: t('chat:composer.send'), exact: true })
+        .click();
+      await thread.getByText(text, { exact: true }).waitFor();
+    },
+    async attachPhoto() {
+      const fileChooser = page.waitForEvent('filechooser');
+      await page
+        .getByRole('button', { name: t('chat:composer.addPhoto') })
+        .click();
+      await (await fileChooser).setFiles(PHOTO_PATH);
+      await page.getByText(t('chat:composer.photoAttached')).waitFor();
+    },
+  };
+}
+
+export function replyAsAgent(agent, customer, reply) {
+  return agent.callApi('replyToCustomer', {
+    requestId: randomUUID(),
+    userId: customer.id,
+    ...reply,
+  });
+}
