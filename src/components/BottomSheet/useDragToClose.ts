@@ -31,6 +31,7 @@ export function useDragToClose(onClose: () => void): DragToClose {
       onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
       onPanResponderMove: (_event, { dy }) =>
         translateY.setValue(Math.max(dy, 0)),
+      onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: resetPosition,
       onPanResponderRelease: (_event, { dy }) => {
         resetPosition();

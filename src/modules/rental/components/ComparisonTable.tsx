@@ -117,6 +117,7 @@ function CriterionRow({
         {offers.map(offer => {
           const isBest = hasDifferentScores && getScore(offer) === bestScore;
           const value = formatValue(offer);
+          const bodyVariant = isBest ? 'bodyStrong' : 'body';
 
           return (
             <View
@@ -130,7 +131,7 @@ function CriterionRow({
               style={styles.column}
             >
               <Text
-                variant={isEmphasized ? 'headline' : 'bodyMedium'}
+                variant={isEmphasized ? 'headline' : bodyVariant}
                 color={isBest ? 'primary' : 'text'}
                 align="center"
                 tabular
