@@ -19,7 +19,7 @@ test('a changed email keeps the customer signed in', async ({
   await app.open(customer);
   await openProfile(page, t);
   await page.getByRole('button', { name: customer.email }).click();
-  await page.getByRole('button', { name: `Email ${customer.email}` }).click();
+  await page.getByRole('button', { name: /^Email/ }).click();
 
   await getField(page, 'New email').fill(newEmail);
   await getButton(page, 'Send code').click();

@@ -5,6 +5,7 @@ import {
   openProfile,
   takeIdentityPhotos,
 } from '../e2e/support/accountSteps';
+import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
 import { expect, test } from './support';
 
 async function openIdentity(page, t) {
@@ -103,4 +104,38 @@ test('each outcome of a check', async ({
   await getButton(page, t('identity:checklist.retry')).click();
   await expect(page.getByText(t('identity:camera.deniedTitle'))).toBeVisible();
   await captureScreen('camera-denied');
+});
+
+test('a rental waits for the check', async ({
+  page,
+  app,
+  createCustomer,
+  t,
+  captureScreen,
+}) => {
+  const customer = await createCustomer({
+    isVerified: false,
+    hasSavedCard: false,
+  });
+  await setIdentityOutcome(customer.id, 'wait_for_agent');
+  await app.open(customer);
+  await createCheckoutSteps(page, t).bookFromHome();
+  await expect(
+    page.getByText(t('identity:checklist.not_started.title')),
+  ).toBeVisible();
+  await captureScreen('rental-start');
+
+  await takeIdentityPhotos(page, t, ['document', 'selfie', 'licence']);
+  const uploadRoute = new Promise(resolve =>
+    page.route('**/customerApi', resolve, { times: 1 }),
+  );
+  await getButton(page, t('identity:checklist.submit')).click();
+  await expect(
+    page.getByText(t('identity:checklist.photoUploading')),
+  ).toBeVisible();
+  await captureScreen('uploading');
+
+  await (await uploadRoute).continue();
+  await expect(page.getByText(t('identity:pending.title'))).toBeVisible();
+  await captureScreen('rental-pending');
 });

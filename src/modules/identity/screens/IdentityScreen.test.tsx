@@ -1,6 +1,6 @@
 import { ApiError, DAY_MS } from '@corsia/domain';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { checkoutActions } from '@/store/checkout.slice';
 
@@ -48,7 +48,9 @@ async function renderIdentity(options) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await userEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 }
 
 async function takePhotos(...actionNames) {

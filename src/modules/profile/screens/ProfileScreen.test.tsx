@@ -1,10 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import { renderApp } from '../../../../test/app/renderApp';
 import { buildUser } from '../../../../test/factories/user';
 
 async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('a guest can change the language', async () => {
