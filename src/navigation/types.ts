@@ -13,6 +13,7 @@ import type { AuthParamList } from '@/modules/auth/routes';
 import type { BookingsParamList } from '@/modules/bookings/routes';
 import type { ChatParamList } from '@/modules/chat/routes';
 import type { CheckoutParamList } from '@/modules/checkout/routes';
+import type { ClubParamList } from '@/modules/club/routes';
 import type { DocumentsParamList } from '@/modules/documents/routes';
 import type { IdentityParamList } from '@/modules/identity/routes';
 import type { ProfileParamList } from '@/modules/profile/routes';
@@ -35,6 +36,7 @@ type StackParams = {
   BookingsParamList &
   ChatParamList &
   CheckoutParamList &
+  ClubParamList &
   DocumentsParamList &
   IdentityParamList &
   ProfileParamList &

@@ -1,7 +1,23 @@
 import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
-export type ClubParamList = object;
+import { BookAgainScreen } from './screens/BookAgainScreen';
+import { ClubScreen } from './screens/ClubScreen';
+import { PointsHistoryScreen } from './screens/PointsHistoryScreen';
+
+export interface ClubParamList {
+  BookAgain: { bookingId: string };
+  PointsHistory: undefined;
+}
 
 export const clubRoutes: ModuleRoutes<ClubParamList> = {
-  screens: [],
+  tab: {
+    name: 'Club',
+    getComponent: () => ClubScreen,
+    icon: 'ribbon-outline',
+    activeIcon: 'ribbon',
+  },
+  screens: [
+    { name: 'BookAgain', getComponent: () => BookAgainScreen },
+    { name: 'PointsHistory', getComponent: () => PointsHistoryScreen },
+  ],
 };

@@ -1,9 +1,16 @@
 import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
+import { SubscriptionRequestsScreen } from './screens/SubscriptionRequestsScreen';
+
 export interface SubscriptionParamList {
   SubscriptionRequests: undefined;
 }
 
 export const subscriptionRoutes: ModuleRoutes<SubscriptionParamList> = {
-  screens: [],
+  screens: [
+    {
+      name: 'SubscriptionRequests',
+      getComponent: () => SubscriptionRequestsScreen,
+    },
+  ],
 };

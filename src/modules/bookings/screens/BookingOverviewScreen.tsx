@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Screen, StaleDataBanner } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
+import { BookAgainButton } from '@/modules/club/components/BookAgainButton';
 import { BookingDocumentRows } from '@/modules/documents/components/BookingDocumentRows';
 import { TransferDetails } from '@/modules/transfer/components/TransferDetails';
 import { DepositCardNotice } from '@/modules/wallet/components/DepositCardNotice';
@@ -37,6 +38,13 @@ function PayNowButton({ booking }: { booking: Booking }): ReactElement {
       }
     />
   );
+}
+
+function renderFooter(booking: Booking): ReactElement | null {
+  if (booking.status === 'pending_payment') {
+    return <PayNowButton booking={booking} />;
+  }
+  return booking.isActive ? null : <BookAgainButton booking={booking} />;
 }
 
 export function BookingOverviewScreen({
@@ -72,11 +80,7 @@ export function BookingOverviewScreen({
           />
         )
       }
-      footer={
-        loadedBooking?.status === 'pending_payment' && (
-          <PayNowButton booking={loadedBooking} />
-        )
-      }
+      footer={loadedBooking && renderFooter(loadedBooking)}
     >
       <BookingContent query={query}>
         {booking => (

@@ -12,6 +12,7 @@ import {
 } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useUserId } from '@/hooks/useUserId';
+import { PointsPill } from '@/modules/club/components/PointsPill';
 import { homeActions, selectHomeSegment } from '@/store/home.slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { sizes } from '@/theme';
@@ -44,7 +45,9 @@ export function HomeHeader(): ReactElement {
             label={t('common:actions.signIn')}
             onPress={() => navigation.navigate('SignIn', {})}
           />
-        ) : null}
+        ) : (
+          <PointsPill />
+        )}
       </View>
       <Text
         role="heading"

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components';
 import { NextTripCard } from '@/modules/bookings/components/NextTripCard';
 import { ResumeCheckoutCard } from '@/modules/checkout/components/ResumeCheckoutCard';
+import { BookAgainCard } from '@/modules/club/components/BookAgainCard';
 import { RentalSearchForm } from '@/modules/rental/components/RentalSearchForm';
+import { SubscriptionForm } from '@/modules/subscription/components/SubscriptionForm';
 import { TransferForm } from '@/modules/transfer/components/TransferForm';
 import { selectHomeSegment } from '@/store/home.slice';
 import { useAppSelector } from '@/store/hooks';
@@ -20,8 +22,10 @@ export function HomeScreen(): ReactElement {
       {(segment === 'chauffeur' || segment === 'minibus') && (
         <TransferForm key={segment} mode={segment} />
       )}
+      {segment === 'subscription' && <SubscriptionForm />}
       <NextTripCard />
       <ResumeCheckoutCard />
+      <BookAgainCard />
       {segment === 'rent' && <FleetSection />}
     </Screen>
   );

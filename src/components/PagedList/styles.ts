@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+});

@@ -1,0 +1,86 @@
+import {
+  addRomeCalendarUnits,
+  type Booking,
+  countRomeCalendarDays,
+  type RentalBooking,
+  type RentalSearch,
+  type TransferBooking,
+  type TransferSearch,
+} from '@corsia/domain';
+
+const DAYS_PER_WEEK = 7;
+/** Two dates ahead is always more than 24 hours away, so the new trip can be cancelled for free. */
+const MIN_PROPOSED_LEAD_DAYS = 2;
+const OFFERED_DATE_COUNT = 14;
+
+/** The time that the customer entered: the landing time of an airport arrival, otherwise the pickup. */
+function getScheduledAt(booking: Booking): number {
+  return booking.type === 'rental'
+    ? booking.pickupAt
+    : (booking.trip.scheduledArrivalAt ?? booking.pickupAt);
+}
+
+/** The booking's time of day, `dayCount` dates after the date of `nowMs`. */
+function getTimeInDays(
+  booking: Booking,
+  nowMs: number,
+  dayCount: number,
+): number {
+  const scheduledAt = getScheduledAt(booking);
+  return addRomeCalendarUnits(
+    scheduledAt,
+    countRomeCalendarDays(scheduledAt, nowMs) + dayCount,
+    'day',
+  );
+}
+
+export function listStartTimes(booking: Booking, nowMs: number): number[] {
+  return Array.from({ length: OFFERED_DATE_COUNT }, (_, index) =>
+    getTimeInDays(booking, nowMs, MIN_PROPOSED_LEAD_DAYS + index),
+  );
+}
+
+/** The first of `listStartTimes` that falls on the booking's weekday. */
+export function proposeStartTime(booking: Booking, nowMs: number): number {
+  const earliestAt = getTimeInDays(booking, nowMs, MIN_PROPOSED_LEAD_DAYS);
+  const scheduledAt = getScheduledAt(booking);
+  const weekCount = Math.ceil(
+    countRomeCalendarDays(scheduledAt, earliestAt) / DAYS_PER_WEEK,
+  );
+  return addRomeCalendarUnits(scheduledAt, weekCount * DAYS_PER_WEEK, 'day');
+}
+
+export function buildRepeatedRentalSearch(
+  booking: RentalBooking,
+  startAt: number,
+): RentalSearch {
+  return {
+    pickupBranchId: booking.pickupBranch.id,
+    returnBranchId: booking.returnBranch.id,
+    pickupAt: startAt,
+    returnAt: addRomeCalendarUnits(
+      booking.returnAt,
+      countRomeCalendarDays(booking.pickupAt, startAt),
+      'day',
+    ),
+  };
+}
+
+/** The flight and the event belonged to the earlier date, so they are not repeated. */
+export function buildRepeatedTransferSearch(
+  { type, trip, vehicleClass }: TransferBooking,
+  startAt: number,
+): TransferSearch {
+  return {
+    mode: type === 'minibus' ? 'minibus' : 'chauffeur',
+    pickup: trip.pickup,
+    dropOff: trip.dropOff,
+    scheduledAt: startAt,
+    passengers: trip.passengers,
+    luggage: trip.luggage,
+    preferredClass: vehicleClass,
+    isAirportTransfer: trip.airportCode !== null,
+    flightNumber: null,
+    eventName: null,
+  };
+}
