@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import {
   type PropsWithChildren,
   type ReactElement,
+  useCallback,
   useSyncExternalStore,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -24,8 +25,12 @@ export function AppProviders({
   runtime,
   children,
 }: PropsWithChildren<{ runtime: AppRuntime }>): ReactElement {
+  const subscribeToStore = useCallback(
+    (listener: () => void) => runtime.store.subscribe(listener),
+    [runtime],
+  );
   const userSession = useSyncExternalStore(
-    runtime.store.subscribe,
+    subscribeToStore,
     runtime.getUserSession,
   );
 

@@ -1,6 +1,6 @@
 import { JPEG_BASE64 } from '../factories/chat';
 import { bookRental, expect, fetchEmails, test } from './support';
-import { createChatDriver, replyAsAgent } from './support/chat';
+import { createChatDriver, replyAsAgent, saveMessages } from './support/chat';
 
 test(
   'acceptance 12: at 21:00 the banner shows 8:00, and a message sent offline is queued, then sent',
@@ -98,4 +98,31 @@ test('a confirmation arrives as an email and as a card that opens the booking, w
   expect(await fetchEmails(customer.email)).toMatchObject([
     { subject: `Booking confirmed · ${reference}` },
   ]);
+});
+
+test('scrolling up loads the messages before the first page', async ({
+  page,
+  app,
+  customer,
+  database,
+  t,
+}) => {
+  const chat = createChatDriver(page, t);
+  await saveMessages(
+    database,
+    customer,
+    Array.from({ length: 32 }, (_, index) => ({
+      ageMs: (index + 1) * 1000,
+      body: `Message ${index + 1}`,
+    })),
+  );
+  await app.open(customer);
+  await chat.open();
+
+  await expect(async () => {
+    await chat.thread.evaluate(list => list.scrollBy(0, list.clientHeight));
+    await expect(chat.thread.getByText('Message 32')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({ timeout: 30_000 });
 });

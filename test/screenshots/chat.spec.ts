@@ -1,23 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@corsia/domain';
 
-import { createChatDriver } from '../e2e/support/chat';
-import { buildMessage } from '../factories/chat';
-import { expect, test } from './support';
+import { FIRESTORE_ORIGIN } from '../../dev/stack/addresses';
+import { createChatDriver, saveMessages } from '../e2e/support/chat';
+import { bookRental, expect, test } from './support';
 
 const subject = { bookingId: 'booking-1', reference: 'P4X9TB' };
-
-async function saveMessages(database, customer, messages) {
-  for (const [index, { ageMs, ...fields }] of messages.entries()) {
-    const message = buildMessage({
-      id: `${customer.id}-${index}`,
-      userId: customer.id,
-      sentAt: Date.now() - ageMs,
-      state: 'read',
-      ...fields,
-    });
-    await database.getReference('messages', message.id).set(message);
-  }
-}
 
 test('guest', async ({ page, app, t, captureScreen }) => {
   await app.open();
@@ -141,4 +128,53 @@ test('cards', async ({ page, app, customer, database, t, captureScreen }) => {
     page.getByRole('button', { name: t('chat:cardActions.viewQuote') }),
   ).toBeVisible();
   await captureScreen('cards');
+});
+
+test('loading, then unreachable', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  await page.route(`${FIRESTORE_ORIGIN}/**`, () => undefined);
+  await app.open(customer);
+  await createChatDriver(page, t).open();
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await captureScreen('loading');
+
+  await expect(
+    page.getByRole('heading', { name: t('loadFailed') }),
+  ).toBeVisible();
+  await captureScreen('error');
+});
+
+test('attached booking, then a refusal', async ({
+  page,
+  app,
+  customer,
+  database,
+  t,
+  captureScreen,
+}) => {
+  const chat = createChatDriver(page, t);
+  const booking = await bookRental(customer);
+  await app.open(customer);
+  await chat.open();
+  await page
+    .getByRole('button', { name: t('chat:cardActions.viewBooking') })
+    .click();
+  await page.getByRole('button', { name: t('bookings:detail.chat') }).click();
+  await chat.input.fill('Can I pick it up earlier?');
+  await captureScreen('attached-booking');
+
+  // The rules refuse a message whose reference is not the booking's.
+  await database
+    .getReference('bookings', booking.id)
+    .update({ reference: 'K7M2QX' });
+  await chat.sendText('Can I pick it up earlier?');
+  await expect(
+    page.getByRole('button', { name: t('actions.retry') }),
+  ).toBeVisible();
+  await captureScreen('refused');
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 
+import { buildMessage } from '../../factories/chat';
+
 const PHOTO_PATH = resolve('src/assets/vehicles/hatchback-blue.webp');
 
 /** Drives the Chat tab. */
@@ -36,4 +38,18 @@ export function replyAsAgent(agent, customer, reply) {
     userId: customer.id,
     ...reply,
   });
+}
+
+/** Stores past messages, each `ageMs` old and already read unless it sets `state`. */
+export async function saveMessages(database, customer, messages) {
+  for (const [index, { ageMs, ...fields }] of messages.entries()) {
+    const message = buildMessage({
+      id: `${customer.id}-${index}`,
+      userId: customer.id,
+      sentAt: Date.now() - ageMs,
+      state: 'read',
+      ...fields,
+    });
+    await database.getReference('messages', message.id).set(message);
+  }
 }
