@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components';
+import { Banner, OfflineBanner } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** Sits above a button that calls the server, and says why it is disabled or why it failed. */
@@ -10,17 +9,10 @@ export function RequestNotice({
 }: {
   errorMessage?: string;
 }): ReactElement | null {
-  const { t } = useTranslation('common');
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={t('offline.title')}
-      />
-    );
+    return <OfflineBanner />;
   }
   return errorMessage ? <Banner tone="error" message={errorMessage} /> : null;
 }

@@ -32,6 +32,8 @@ function renderBooking(overrides, { flight = null, operations = {} } = {}) {
   });
 }
 
+jest.useFakeTimers();
+
 test('shows a delay with the unchanged price', async () => {
   const flight = buildFlightStatus({
     status: 'delayed',
