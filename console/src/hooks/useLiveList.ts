@@ -1,0 +1,71 @@
+import type { CollectionName, Collections } from '@corsia/domain';
+import { hashKey } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { type ListQuery, subscribeToList } from '../services/firestore.service';
+import { useConnection } from './useConnection';
+import { type LiveQuery, useLiveQuery } from './useLiveQuery';
+
+export const DEFAULT_PAGE_SIZE = 50;
+
+export interface LiveList<Item> extends LiveQuery<Item[]> {
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+interface LoadedPages<Item> {
+  items: Item[];
+  hasMore: boolean;
+}
+
+/** Every loaded page stays live. A different `listQuery` starts again from its first page. */
+export function useLiveList<Name extends CollectionName>(
+  listQuery: ListQuery<Name>,
+  pageSize = DEFAULT_PAGE_SIZE,
+): LiveList<Collections[Name]> {
+  const connection = useConnection();
+  const queryKey = ['list', listQuery, pageSize];
+  const queryHash = hashKey(queryKey);
+  const [paging, setPaging] = useState({ queryHash, maxCount: pageSize });
+  const maxCount = paging.queryHash === queryHash ? paging.maxCount : pageSize;
+
+  const { data, error, refetch } = useLiveQuery<LoadedPages<Collections[Name]>>(
+    queryKey,
+    ({ onData, onError }) =>
+      // The one additional document tells whether another page exists.
+      subscribeToList(connection, listQuery, maxCount + 1, {
+        onData: items =>
+          onData({
+            items: items.slice(0, maxCount),
+            hasMore: items.length > maxCount,
+          }),
+        onError,
+      }),
+    maxCount,
+  );
+
+  return {
+    data: data?.items,
+    error,
+    refetch,
+    hasMore: data?.hasMore ?? false,
+    loadMore: () => setPaging({ queryHash, maxCount: maxCount + pageSize }),
+  };
+}
+
+/** One list of the distinct documents of `lists`. It has data once all of them have. */
+export function mergeLiveLists<Item extends { id: string }>(
+  lists: LiveList<Item>[],
+): LiveList<Item> {
+  const itemsById = new Map(
+    lists.flatMap(list => list.data ?? []).map(item => [item.id, item]),
+  );
+  return {
+    data: lists.every(list => list.data) ? [...itemsById.values()] : undefined,
+    error: lists.find(list => list.error)?.error ?? null,
+    refetch: () => lists.forEach(list => list.refetch()),
+    hasMore: lists.some(list => list.hasMore),
+    loadMore: () =>
+      lists.filter(list => list.hasMore).forEach(list => list.loadMore()),
+  };
+}

@@ -1,0 +1,84 @@
+import {
+  type Booking,
+  calculatePickupAfterLanding,
+  hasCancelledFlight,
+  HOUR_MS,
+  isFollowingFlight,
+} from '@corsia/domain';
+
+/** How long before its pickup a transfer's missing driver needs attention. */
+export const ATTENTION_HORIZON_MS = 48 * HOUR_MS;
+
+function hasLateFlight(booking: Booking): boolean {
+  if (booking.type === 'rental' || booking.trip.scheduledArrivalAt === null) {
+    return false;
+  }
+  return (
+    isFollowingFlight(booking) &&
+    !booking.isFlightCancelled &&
+    booking.pickupAt >
+      calculatePickupAfterLanding(booking.trip.scheduledArrivalAt)
+  );
+}
+
+/** Most urgent first. */
+const CONCERNS = [
+  'payment_step_failed',
+  'refund_failed',
+  'flight_cancelled',
+  'no_driver',
+  'return_overdue',
+  'pickup_overdue',
+  'flight_late',
+  'unpaid_fee',
+] as const;
+export type Concern = (typeof CONCERNS)[number];
+
+const CONCERN_CONDITIONS: Record<
+  Concern,
+  (booking: Booking, nowMs: number) => boolean
+> = {
+  payment_step_failed: booking =>
+    booking.attentionReason === 'payment_step_failed',
+  refund_failed: booking => booking.attentionReason === 'refund_failed',
+  flight_cancelled: booking => booking.isActive && hasCancelledFlight(booking),
+  no_driver: ({ type, status, pickupAt }, nowMs) =>
+    type !== 'rental' &&
+    status === 'confirmed' &&
+    pickupAt < nowMs + ATTENTION_HORIZON_MS,
+  return_overdue: (booking, nowMs) =>
+    booking.type === 'rental' &&
+    booking.status === 'in_progress' &&
+    booking.returnAt < nowMs,
+  pickup_overdue: ({ status, pickupAt }, nowMs) =>
+    (status === 'confirmed' || status === 'driver_assigned') &&
+    pickupAt < nowMs,
+  flight_late: hasLateFlight,
+  unpaid_fee: booking => booking.hasUnpaidFee,
+};
+
+/** The reasons why `booking` needs an agent, most urgent first. */
+export function listConcerns(booking: Booking, nowMs: number): Concern[] {
+  return CONCERNS.filter(concern =>
+    CONCERN_CONDITIONS[concern](booking, nowMs),
+  );
+}
+
+/** The bookings that have a concern, by urgency and then by pickup time. */
+export function selectBookingsWithConcerns(
+  bookings: Booking[],
+  nowMs: number,
+): Booking[] {
+  function getUrgencyRank(booking: Booking): number {
+    return CONCERNS.findIndex(concern =>
+      CONCERN_CONDITIONS[concern](booking, nowMs),
+    );
+  }
+  return bookings
+    .filter(booking => getUrgencyRank(booking) >= 0)
+    .toSorted(
+      (first, second) =>
+        getUrgencyRank(first) - getUrgencyRank(second) ||
+        first.pickupAt - second.pickupAt,
+    );
+}
