@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CheckboxIndicator } from '../Checkbox/Checkbox';
 import { Icon } from '../Icon/Icon';
-import { SwitchIndicator } from '../Switch/Switch';
+import { SwitchIndicator } from '../SwitchIndicator/SwitchIndicator';
 import { useStyles } from './styles';
 
 export type AccessoryType =

@@ -8,7 +8,7 @@ import { styles } from './styles';
 
 interface TimeSlotRowProps {
   label: string;
-  /** Times as `HH:mm`. */
+  /** Distinct labels of similar width, such as times (`HH:mm`) or days. */
   slots: readonly string[];
   value: string | undefined;
   onChange: (slot: string) => void;
@@ -28,7 +28,7 @@ export function TimeSlotRow({
 
   useEffect(() => {
     if (selectedIndex >= 0) {
-      // Tabular digits give every chip the same width.
+      // Approximates the position by treating the chips as equally wide.
       const slotCenter = ((selectedIndex + 0.5) * contentWidth) / slots.length;
       scrollViewRef.current?.scrollTo({
         x: Math.max(slotCenter - viewportWidth / 2, 0),

@@ -3,7 +3,6 @@ import { Animated, View } from 'react-native';
 
 import { useTimingValue } from '@/theme';
 
-import { Touchable } from '../Touchable/Touchable';
 import { THUMB_TRAVEL, useStyles } from './styles';
 
 /** The switch's appearance alone, for a row that is itself the control. */
@@ -19,32 +18,5 @@ export function SwitchIndicator({
     <View style={[styles.track, checked && styles.checkedTrack]}>
       <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
     </View>
-  );
-}
-
-interface SwitchProps {
-  /** Read by screen readers; not displayed. */
-  label: string;
-  checked: boolean;
-  onChange: (checked: boolean) => void;
-}
-
-export function Switch({
-  label,
-  checked,
-  onChange,
-}: SwitchProps): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={checked}
-      onPress={() => onChange(!checked)}
-      style={styles.target}
-    >
-      <SwitchIndicator checked={checked} />
-    </Touchable>
   );
 }

@@ -1,11 +1,10 @@
-import { createThemedStyles, radii, sizes } from '@/theme';
+import { createThemedStyles, radii } from '@/theme';
 
 export const THUMB_TRAVEL = 20;
 const THUMB_SIZE = 26;
 const TRACK_PADDING = 2;
 
 export const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
