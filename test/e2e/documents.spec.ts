@@ -1,7 +1,6 @@
 import { bookRental, expect, test } from './support';
 import { getButton } from './support/accountSteps';
 import {
-  bookAndCancelLate,
   createBillingSteps,
   TYPED_INVOICE_DETAILS,
 } from './support/billingSteps';
@@ -58,9 +57,8 @@ test('a receipt becomes an invoice to share once the details are saved', async (
   t,
 }) => {
   const billing = createBillingSteps(page, t);
-  const booking = await bookAndCancelLate(customer);
   await app.open(customer);
-  await billing.openBooking(booking);
+  await billing.openInvoicedBooking(customer);
   await billing.openRow('Receipt');
 
   await getButton(page, 'Add invoice details').click();

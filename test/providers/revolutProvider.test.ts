@@ -196,13 +196,11 @@ describe('responses', () => {
   });
 
   test('lists no saved payment method other than cards', async () => {
-    server.customers
-      .get(harness.customerId)
-      .cards.push({
-        id: 'account-1',
-        type: 'revolut_pay',
-        created_at: '2027-01-01T00:00:00Z',
-      });
+    server.customers.get(harness.customerId).cards.push({
+      id: 'account-1',
+      type: 'revolut_pay',
+      created_at: '2027-01-01T00:00:00Z',
+    });
 
     expect(await provider.listSavedCards(harness.customerId)).toEqual([]);
   });

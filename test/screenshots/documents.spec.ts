@@ -1,6 +1,5 @@
 import { getButton, getField } from '../e2e/support/accountSteps';
 import {
-  bookAndCancelLate,
   createBillingSteps,
   TYPED_INVOICE_DETAILS,
 } from '../e2e/support/billingSteps';
@@ -49,9 +48,8 @@ test('receipt and invoice', async ({
   captureScreen,
 }) => {
   const billing = createBillingSteps(page, t);
-  const booking = await bookAndCancelLate(customer);
   await app.open(customer);
-  await billing.openBooking(booking);
+  await billing.openInvoicedBooking(customer);
   await page
     .getByText(t('documents:invoice.detailsNeeded'))
     .scrollIntoViewIfNeeded();
@@ -92,4 +90,36 @@ test('business details', async ({ page, app, customer, t, captureScreen }) => {
 
   await getField(page, t('documents:details.searchCountry')).fill('zzz');
   await captureScreen('countries-empty');
+});
+
+test('a document that does not load', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  const billing = createBillingSteps(page, t);
+  const booking = await bookRental(customer);
+  const heldDownloads = [];
+  await page.route('**/downloadFile?*', route => heldDownloads.push(route));
+  await app.open(customer);
+  await billing.openBooking(booking);
+  await billing.openRow(t('documents:contract.title'));
+  await expect.poll(() => heldDownloads.length).toBe(1);
+  await captureScreen('loading');
+
+  await heldDownloads[0].fulfill({
+    body: 'truncated',
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  });
+  await expect(
+    page.getByText(t('documents:viewer.unreadableTitle')),
+  ).toBeVisible();
+  await captureScreen('unreadable');
+
+  await app.goOffline();
+  await getButton(page, t('common:actions.retry')).click();
+  await expect(page.getByText(t('common:offline.title'))).toBeVisible();
+  await captureScreen('not-stored');
 });

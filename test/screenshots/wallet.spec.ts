@@ -2,6 +2,7 @@ import { seedSavedCard } from '../../dev/seed/seedSavedCard';
 import { PAYMENT_PAGE_COPY } from '../../functions/src/wallet/paymentPage/copy';
 import { getButton } from '../e2e/support/accountSteps';
 import { createBillingSteps } from '../e2e/support/billingSteps';
+import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
 import { bookRental, expect, test } from './support';
 
 test('adding a card', async ({
@@ -67,4 +68,26 @@ test('managing cards', async ({
 
   await app.goOffline();
   await captureScreen('offline');
+});
+
+test('a rental paid with Revolut Pay', async ({
+  page,
+  app,
+  createCustomer,
+  t,
+  language,
+  captureScreen,
+}) => {
+  const billing = createBillingSteps(page, t, language);
+  const checkout = createCheckoutSteps(page, t);
+  await app.open(await createCustomer({ hasSavedCard: false }));
+  await checkout.bookFromHome();
+  await checkout.choosePaymentMethod('Revolut Pay');
+  await checkout.getConfirmButton().click();
+  await expect(billing.getApproveButton()).toBeVisible();
+  await captureScreen('revolut-pay');
+
+  await billing.getApproveButton().click();
+  await page.getByText(t('wallet:deposit.title')).scrollIntoViewIfNeeded();
+  await captureScreen('deposit-notice');
 });

@@ -33,6 +33,16 @@ export function createBillingSteps(page, t, language = 'en') {
     openSavedCards: () => openProfileRow(t('profile:savedCards')),
     openInvoiceDetails: () => openProfileRow(t('profile:invoiceDetails.title')),
 
+    /** A late cancellation is the shortest way to a settlement, and so to an invoice. */
+    async openInvoicedBooking(customer) {
+      const booking = await bookRental(customer, getLateRentalOptions());
+      await openBooking(booking);
+      await customer.callApi('submitCancellation', {
+        bookingId: booking.id,
+        expectedFeeCents: booking.totalCents / 2,
+      });
+    },
+
     async submitTestCard(cardName) {
       await getPaymentPage().getByText(formCopy.cards[cardName]).click();
       await getPaymentPage().getByRole('button').click();
@@ -64,12 +74,3 @@ export const TYPED_INVOICE_DETAILS = {
   city: 'Milano',
   province: 'mi',
 };
-
-/** A late cancellation is the shortest way to a settlement, and so to an invoice. */
-export async function bookAndCancelLate(customer) {
-  const booking = await bookRental(customer, getLateRentalOptions());
-  return customer.callApi('submitCancellation', {
-    bookingId: booking.id,
-    expectedFeeCents: booking.totalCents / 2,
-  });
-}

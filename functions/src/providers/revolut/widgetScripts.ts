@@ -20,18 +20,17 @@ export const WIDGET_SCRIPTS = {
   card: wrapScript(`
   const form = document.querySelector('form');
   const button = form.querySelector('button');
+  const resumeEditing = message => { displayError(message); button.disabled = false; };
   const checkout = await RevolutCheckout(config.orderToken);
   const cardField = checkout.createCardField({
     target,
     theme: config.theme,
     locale: config.locale,
-    onValidation: errors => {
-      displayError(errors.map(error => error.message).join(' '));
-      button.disabled = false;
-    },
-    onCancel: () => { button.disabled = false; },
+    onValidation: errors => resumeEditing(errors.map(error => error.message).join(' ')),
+    onCancel: () => resumeEditing(''),
     onSuccess: reloadPage,
-    onError: reloadPage,
+    // An invalid name or address starts no payment, so the form keeps what was typed.
+    onError: error => (error.type.startsWith('error.invalid-') ? resumeEditing(error.message) : reloadPage()),
   });
   button.disabled = false;
   form.addEventListener('submit', event => {

@@ -5,7 +5,7 @@ export const STYLESHEET = `
 :root.dark { color-scheme: dark; --surface: #141d2d; --muted: #1d283a; --border: #263247; --text: #f5f8fa; --secondary: #a2aebd;
   --primary: #3dd6a0; --on-primary: #04281c; --primary-container: #11332d; --error: #ff8a8a; --error-container: #3d1b20; }
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--surface); color: var(--text); font: 15px/21px Inter, system-ui, sans-serif; }
+body { background: var(--surface); color: var(--text); font: 15px/21px -apple-system, Roboto, Helvetica, Arial, sans-serif; }
 main { max-width: 480px; margin: auto; padding: 4px 20px 24px; }
 main, form, .stack { display: flex; flex-direction: column; gap: 12px; }
 h1 { font-size: 22px; line-height: 28px; letter-spacing: -0.4px; }

@@ -1,7 +1,5 @@
 import {
   findChargeableCard,
-  formatCardExpiry,
-  formatCardLabel,
   HOUR_MS,
   isCardExpired,
   type SavedCard,
@@ -9,11 +7,11 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type BadgeProps, Banner, ListGroup, ListRow } from '@/components';
+import { Banner, ListGroup } from '@/components';
 import { useNow } from '@/hooks/useNow';
 
-import { CardBrandMark } from './CardBrandMark';
 import { DefaultCardFace } from './DefaultCardFace';
+import { SavedCardRow } from './SavedCardRow';
 
 interface SavedCardListProps {
   cards: SavedCard[];
@@ -28,26 +26,15 @@ export function SavedCardList({
   const nowMs = useNow(HOUR_MS);
   const oneTapCard = findChargeableCard(cards, nowMs);
 
-  function getBadge(card: SavedCard): BadgeProps | undefined {
-    if (isCardExpired(card, nowMs)) {
-      return { label: t('expired'), tone: 'error' };
-    }
-    return card.isDefault
-      ? { label: t('default'), tone: 'success' }
-      : undefined;
-  }
-
   return (
     <>
       {oneTapCard && <DefaultCardFace card={oneTapCard} />}
       <ListGroup>
         {cards.map(card => (
-          <ListRow
+          <SavedCardRow
             key={card.id}
-            leading={<CardBrandMark brand={card.brand} />}
-            title={formatCardLabel(card)}
-            subtitle={t('expiry', { date: formatCardExpiry(card) })}
-            badge={getBadge(card)}
+            card={card}
+            isExpired={isCardExpired(card, nowMs)}
             onPress={() => onSelect(card)}
           />
         ))}
