@@ -1,12 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components';
-import { useFormatters } from '@/hooks/useFormatters';
-import { spacing } from '@/theme';
-
 import type { MessageQueue } from '../queue/createMessageQueue';
 import type { ThreadRow } from '../threadRows';
+import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
 import { MessageStatus } from './MessageStatus';
 import { NotificationCard } from './NotificationCard';
@@ -21,20 +18,9 @@ export const MessageRow = memo(function MessageRow({
   row: { message, separatorAt },
   messageQueue,
 }: MessageRowProps): ReactElement {
-  const { formatRelativeDay } = useFormatters();
-
   return (
     <View style={[styles.row, message.isOwn && styles.ownRow]}>
-      {separatorAt !== null && (
-        <Text
-          role="heading"
-          variant="overline"
-          color="textSecondary"
-          style={styles.separator}
-        >
-          {formatRelativeDay(separatorAt)}
-        </Text>
-      )}
+      {separatorAt !== null && <DaySeparator epochMs={separatorAt} />}
       {message.card ? (
         <NotificationCard card={message.card} />
       ) : (
@@ -56,5 +42,4 @@ export const MessageRow = memo(function MessageRow({
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: 6, paddingBottom: 10 },
   ownRow: { alignItems: 'flex-end' },
-  separator: { alignSelf: 'center', paddingVertical: spacing.sm },
 });
