@@ -3,7 +3,7 @@ const sharedPalette = {
   controlBorder: '#7C8893',
   // The accent and inverse colours meet 4.5:1 only on the header and on `surfaceInverse`.
   accent: '#E2BF62',
-  accentContainer: 'rgba(226, 191, 98, 0.16)',
+  accentContainer: 'rgba(226, 191, 98, 0.1)',
   onInverse: '#FFFFFF',
   onInverseSecondary: '#D3DEDC',
   inverseOverlay: 'rgba(255, 255, 255, 0.12)',
