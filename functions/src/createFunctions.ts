@@ -15,6 +15,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { handleApiRequest } from './core/callables';
 import type { Dependencies, ServerContext } from './core/context';
 import { createServerContext } from './core/createServerContext';
+import type { BookingChange } from './core/feature';
+import { redactFailure } from './core/redactFailure';
 import {
   bookingListeners,
   endpoints,
@@ -37,6 +39,16 @@ function readBooking(snapshot: DocumentSnapshot | undefined): Booking | null {
     : null;
 }
 
+/** Waits for every listener before it fails, because work that outlives an invocation can be cut off. */
+async function runBookingListeners(
+  context: ServerContext,
+  change: BookingChange,
+): Promise<void> {
+  const runs = bookingListeners.map(listener => listener(context, change));
+  await Promise.allSettled(runs);
+  await Promise.all(runs);
+}
+
 /**
  * Returns every deployed function by name. `createDependencies` runs on the first invocation,
  * because secrets are not readable while the Firebase CLI loads the module.
@@ -44,20 +56,26 @@ function readBooking(snapshot: DocumentSnapshot | undefined): Booking | null {
 export function createFunctions(
   createDependencies: () => Dependencies,
 ): Record<string, unknown> {
-  let context: ServerContext | undefined;
-  const getContext = (): ServerContext =>
-    (context ??= createServerContext(createDependencies()));
+  let sharedContext: ServerContext | undefined;
+  const runWithContext = <Result>(
+    run: (context: ServerContext) => Promise<Result>,
+  ): Promise<Result> =>
+    redactFailure(() =>
+      run((sharedContext ??= createServerContext(createDependencies()))),
+    );
   const functions: Record<string, unknown> = {};
 
   for (const access of ACCESS_LEVELS) {
     functions[`${access}Api`] = onCall({ region }, request =>
-      handleApiRequest(access, handlers, getContext(), request),
+      runWithContext(context =>
+        handleApiRequest(access, handlers, context, request),
+      ),
     );
   }
 
   for (const [name, endpoint] of Object.entries(endpoints)) {
     functions[name] = onRequest({ region, cors: true }, (request, response) =>
-      endpoint(getContext(), request, response),
+      runWithContext(context => endpoint(context, request, response)),
     );
   }
 
@@ -69,14 +87,15 @@ export function createFunctions(
         timeZone: 'Europe/Rome',
         timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
-      () => run(getContext()),
+      () => runWithContext(run),
     );
   }
 
   for (const [name, { collection, onCreated }] of Object.entries(triggers)) {
     functions[name] = onDocumentCreated(
       { region, document: `${collection}/{documentId}`, retry: true },
-      event => onCreated(getContext(), event.params.documentId),
+      event =>
+        runWithContext(context => onCreated(context, event.params.documentId)),
     );
   }
 
@@ -86,10 +105,8 @@ export function createFunctions(
       const previous = readBooking(event.data?.before);
       const current = readBooking(event.data?.after);
       if (current) {
-        await Promise.all(
-          bookingListeners.map(listener =>
-            listener(getContext(), { previous, current }),
-          ),
+        await runWithContext(context =>
+          runBookingListeners(context, { previous, current }),
         );
       }
     },

@@ -11,7 +11,7 @@ import type { TransferCollections } from '../transfer';
 import type { WalletCollections } from '../wallet';
 import { decodeInstants, encodeInstants } from './instants';
 
-/** The record of one `agentApi` call that took effect. */
+/** The record of one `agentApi` call that was not refused. */
 export interface AgentAction {
   id: string;
   agentId: string;

@@ -14,17 +14,26 @@ export const requestIdSchema = z.string().regex(/^(?!__)[\w-]{8,64}$/);
 
 export const instantSchema = z.int().min(0).max(MAX_INSTANT_MS);
 
+/** Matches a surrogate pair, which it captures, or else half of one. */
+const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+
+/** Cutting text inside an emoji leaves half a surrogate pair, which Firestore cannot store. */
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(SURROGATE_PATTERN, '$1');
+}
+
+/** The base of every free-text field. */
+export const textSchema = z.string().overwrite(removeLoneSurrogates).trim();
+
 export function createRequiredTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().min(1, { error: 'required' }).max(maxLength);
+  return textSchema.min(1, { error: 'required' }).max(maxLength);
 }
 
 /** A missing or blank value becomes `null`. */
 export function createOptionalTextSchema(
   maxLength: number,
 ): z.ZodType<string | null, string | null | undefined> {
-  return z
-    .string()
-    .trim()
+  return textSchema
     .max(maxLength)
     .nullish()
     .transform(text => (text === '' ? null : (text ?? null)));

@@ -3,6 +3,7 @@ import { logger } from 'firebase-functions';
 
 import type { CustomerContext } from '../core/context';
 import { requireData } from '../core/database';
+import { describeError } from '../core/describeError';
 import { advanceDeletion } from './deletion/advanceDeletion';
 import { findDeletionBlocker } from './deletion/findDeletionBlocker';
 
@@ -41,7 +42,7 @@ export async function deleteAccount(context: CustomerContext): Promise<null> {
   await advanceDeletion(context, deletion).catch((error: unknown) => {
     logger.error('account deletion was interrupted', {
       userId: deletion.id,
-      reason: String(error),
+      ...describeError(error),
     });
   });
   return null;

@@ -1,6 +1,8 @@
 import type { Booking, Payment } from '@corsia/domain';
+import { logger } from 'firebase-functions';
 
 import type { ServerContext } from '../core/context';
+import { describeError } from '../core/describeError';
 import type { PaymentIntent } from '../providers/paymentProvider';
 import { createPaymentPageUrl } from '../wallet/paymentSession';
 import { syncSavedCards } from '../wallet/syncSavedCards';
@@ -26,6 +28,21 @@ export function createIntentUpdate(
   };
 }
 
+/** A failure must not keep a paid booking waiting until it expires. The next synchronization stores the card. */
+async function storeNewCard(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  try {
+    await syncSavedCards(context, userId);
+  } catch (error) {
+    logger.warn('saved cards were not synchronized', {
+      userId,
+      ...describeError(error),
+    });
+  }
+}
+
 /** Reads each payment and refund whose state can change with no call of ours. */
 export async function readProviderUpdates(
   context: ServerContext,
@@ -38,7 +55,7 @@ export async function readProviderUpdates(
     if (payment.status === 'open' && payment.intentId !== null) {
       const intent = await paymentProvider.getStatus(payment.intentId);
       if (intent.state === 'authorized' && payment.shouldSaveCard) {
-        await syncSavedCards(context, userId);
+        await storeNewCard(context, userId);
       }
       updates.push(createIntentUpdate(context, payment, intent));
     }

@@ -4,9 +4,10 @@ import type { Booking } from '@corsia/domain';
 import { logger } from 'firebase-functions';
 
 import type { ServerContext } from '../core/context';
+import { describeError } from '../core/describeError';
 import { changeBooking } from './changeBooking';
 import { type BookingUpdate, readProviderUpdates } from './providerUpdates';
-import { runPaymentAction } from './runPaymentAction';
+import { type PaymentContext, runPaymentAction } from './runPaymentAction';
 import { applyDeadlines } from './state/transitions';
 
 /** Deadlines come first, so that an authorization never confirms a booking that has expired. */
@@ -49,7 +50,7 @@ async function refreshBooking(
 }
 
 async function runPendingActions(
-  context: ServerContext,
+  context: PaymentContext,
   refreshed: Booking,
 ): Promise<Booking> {
   let booking = refreshed;
@@ -71,7 +72,7 @@ async function runPendingActions(
  * parallel. A failure is recorded on the booking instead of thrown, and the scheduled job retries.
  */
 export async function reconcileBooking(
-  context: ServerContext,
+  context: PaymentContext,
   booking: Booking,
 ): Promise<Booking> {
   try {
@@ -82,7 +83,7 @@ export async function reconcileBooking(
   } catch (error) {
     logger.warn('payment reconciliation failed', {
       bookingId: booking.id,
-      reason: String(error),
+      ...describeError(error),
     });
     return recordUpdates(context, booking.id, [countFailure]);
   }

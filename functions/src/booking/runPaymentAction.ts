@@ -5,6 +5,7 @@ import {
   type PaymentAction,
   type Refund,
   sumAmounts,
+  type User,
 } from '@corsia/domain';
 
 import type { ServerContext } from '../core/context';
@@ -20,6 +21,9 @@ import { applyRefundResult, requireRefund } from './state/refunds';
 
 const MIN_INTENT_LIFETIME_MS = 5 * MINUTE_MS;
 
+/** `user` is the booking's customer. A customer's request has it, which saves a read. */
+export type PaymentContext = ServerContext & { user?: User };
+
 function isRejection(error: unknown): boolean {
   return error instanceof PaymentProviderError && error.kind === 'rejected';
 }
@@ -32,7 +36,7 @@ function requireIntentId({ id, intentId }: Payment): string {
 }
 
 async function createIntent(
-  context: ServerContext,
+  context: PaymentContext,
   booking: Booking,
   payment: Payment,
 ): Promise<PaymentIntent> {
@@ -46,9 +50,9 @@ async function createIntent(
     return earlierIntent;
   }
 
-  const user = requireData(
-    await database.getReference('users', booking.userId).get(),
-  );
+  const user =
+    context.user ??
+    requireData(await database.getReference('users', booking.userId).get());
   return paymentProvider.createIntent({
     reference,
     userId: booking.userId,
@@ -105,7 +109,7 @@ async function confirmIntent(
 }
 
 function runIntentAction(
-  context: ServerContext,
+  context: PaymentContext,
   booking: Booking,
   payment: Payment,
   action: Exclude<PaymentAction, { kind: 'refund' }>,
@@ -150,7 +154,7 @@ async function submitRefund(
 }
 
 export async function runPaymentAction(
-  context: ServerContext,
+  context: PaymentContext,
   booking: Booking,
   action: PaymentAction,
 ): Promise<BookingUpdate> {

@@ -1,3 +1,5 @@
+import { ApiError } from '@corsia/domain';
+
 import type { AgentContext } from './context';
 
 function pickTargetIds(input: unknown): Record<string, string> {
@@ -10,18 +12,29 @@ function pickTargetIds(input: unknown): Record<string, string> {
   );
 }
 
-/** Keeps only the ids of `input`, so that the record holds no personal data. */
-export async function recordAgentAction(
+/**
+ * Records an agent's action before `runHandler` starts, so that nothing takes effect unrecorded. A
+ * refusal deletes the record; any other failure keeps it. It holds only ids, and so no personal data.
+ */
+export async function runRecordedAction(
   { agent, clock, database }: AgentContext,
-  operation: string,
-  input: unknown,
-): Promise<void> {
+  { name, input }: { name: string; input: unknown },
+  runHandler: () => Promise<unknown>,
+): Promise<unknown> {
   const reference = database.getCollection('agentActions').doc();
   await reference.create({
     id: reference.id,
     agentId: agent.id,
-    operation,
+    operation: name,
     targetIds: pickTargetIds(input),
     createdAt: clock.getNowMs(),
   });
+  try {
+    return await runHandler();
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await reference.delete();
+    }
+    throw error;
+  }
 }

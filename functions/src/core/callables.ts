@@ -15,7 +15,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { recordAgentAction } from './agentActions';
+import { runRecordedAction } from './agentActions';
 import { authorizeAgent, authorizeCustomer } from './authorization';
 import type { ServerContext } from './context';
 
@@ -56,66 +56,66 @@ function getClientAddress({ rawRequest }: CallableRequest): string {
   );
 }
 
+interface OperationCall {
+  name: string;
+  input: unknown;
+  runHandler: (callerContext: ServerContext) => Promise<unknown>;
+}
+
+function parseCall(
+  access: Access,
+  handlers: HandlerTable,
+  data: unknown,
+): OperationCall {
+  const { operation: name, input: rawInput } = parseInput(requestSchema, data);
+  const operation = operationTable.get(name);
+  const handler = handlers[name];
+  if (operation?.access !== access || !handler) {
+    throw new ApiError(
+      'invalid_input',
+      `${access}Api has no operation "${name}"`,
+      { field: 'operation' },
+    );
+  }
+  const input = parseInput(operation.inputSchema, rawInput);
+  return {
+    name,
+    input,
+    runHandler: callerContext =>
+      handler(callerContext as never, input as never),
+  };
+}
+
 async function runOperation(
   access: Access,
   handlers: HandlerTable,
   context: ServerContext,
   request: CallableRequest,
 ): Promise<unknown> {
-  async function runHandler(
-    callerContext: object,
-  ): Promise<{ name: string; input: unknown; result: unknown }> {
-    const { operation: name, input: rawInput } = parseInput(
-      requestSchema,
-      request.data,
-    );
-    const operation = operationTable.get(name);
-    const handler = handlers[name];
-    if (operation?.access !== access || !handler) {
-      throw new ApiError(
-        'invalid_input',
-        `${access}Api has no operation "${name}"`,
-        { field: 'operation' },
-      );
-    }
-    const input = parseInput(operation.inputSchema, rawInput);
-    return {
-      name,
-      input,
-      result: await handler(callerContext as never, input as never),
-    };
-  }
-
   const token = request.auth?.token;
+  const clientAddress = getClientAddress(request);
   switch (access) {
     case 'public': {
       const userId = token?.email_verified ? token.uid : null;
-      return (
-        await runHandler({
-          ...context,
-          clientAddress: getClientAddress(request),
-          userId,
-        })
-      ).result;
+      const publicContext = { ...context, clientAddress, userId };
+      return parseCall(access, handlers, request.data).runHandler(
+        publicContext,
+      );
     }
     case 'customer': {
       const user = await authorizeCustomer(context.database, token);
-      return (
-        await runHandler({
-          ...context,
-          clientAddress: getClientAddress(request),
-          user,
-        })
-      ).result;
+      const customerContext = { ...context, clientAddress, user };
+      return parseCall(access, handlers, request.data).runHandler(
+        customerContext,
+      );
     }
     case 'agent': {
-      const agentContext = {
-        ...context,
-        agent: await authorizeAgent(context.database, token),
-      };
-      const { name, input, result } = await runHandler(agentContext);
-      await recordAgentAction(agentContext, name, input);
-      return result;
+      const agent = await authorizeAgent(context.database, token);
+      const agentContext = { ...context, agent };
+      const call = parseCall(access, handlers, request.data);
+      return runRecordedAction(agentContext, call, () =>
+        call.runHandler(agentContext),
+      );
     }
   }
 }

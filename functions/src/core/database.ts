@@ -13,6 +13,7 @@ import type {
   FieldValue,
   Firestore,
   Query,
+  QuerySnapshot,
   Transaction,
   UpdateData,
 } from 'firebase-admin/firestore';
@@ -92,6 +93,35 @@ export async function listDocuments<Model>(
 ): Promise<Model[]> {
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map(document => document.data());
+}
+
+/** One round trip, whereas the SDK sends a transaction's second `get` only after its first has returned. */
+export async function readDocumentPair<First, Second>(
+  transaction: Transaction,
+  first: DocumentReference<First>,
+  second: DocumentReference<Second>,
+): Promise<[DocumentSnapshot<First>, DocumentSnapshot<Second>]> {
+  // `getAll` applies the converter of each reference, but its type allows only one model.
+  const references = [first, second] as DocumentReference<unknown>[];
+  const snapshots = await transaction.getAll(...references);
+  return snapshots as [DocumentSnapshot<First>, DocumentSnapshot<Second>];
+}
+
+const JOB_PAGE_SIZE = 100;
+
+/** Yields every match of `query`. The cursor moves past documents that still match, so they hide no later one. */
+export async function* readPages<Model>(
+  query: Query<Model>,
+): AsyncGenerator<Model[]> {
+  let pageQuery: Query<Model> | undefined = query;
+  while (pageQuery) {
+    const { docs }: QuerySnapshot<Model> = await pageQuery
+      .limit(JOB_PAGE_SIZE)
+      .get();
+    yield docs.map(document => document.data());
+    pageQuery =
+      docs.length === JOB_PAGE_SIZE ? query.startAfter(docs.at(-1)) : undefined;
+  }
 }
 
 const DELETION_PAGE_SIZE = 300;

@@ -1,4 +1,8 @@
+import type { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
+
+import { readPages } from './database';
+import { describeError } from './describeError';
 
 const CONCURRENCY = 5;
 
@@ -18,11 +22,22 @@ export async function processEach<Item extends { id: string }>(
         logger.error('job item failed', {
           jobName,
           itemId: item.id,
-          reason: String(error),
+          ...describeError(error),
         });
       }
     }
   }
 
   await Promise.all(Array.from({ length: CONCURRENCY }, drainQueue));
+}
+
+/** `processEach` on every match of `query`, one page at a time. */
+export async function processEachDocument<Item extends { id: string }>(
+  jobName: string,
+  query: Query<Item>,
+  processItem: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  for await (const items of readPages(query)) {
+    await processEach(jobName, items, processItem);
+  }
 }

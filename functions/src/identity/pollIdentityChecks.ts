@@ -1,11 +1,8 @@
 import type { IdentityCheck } from '@corsia/domain';
 
 import type { ServerContext } from '../core/context';
-import { listDocuments } from '../core/database';
-import { processEach } from '../core/processEach';
+import { processEachDocument } from '../core/processEach';
 import { recordIdentityResult } from './recordIdentityResult';
-
-const MAX_CHECKS_PER_RUN = 100;
 
 async function pollCheck(
   context: ServerContext,
@@ -26,14 +23,11 @@ async function pollCheck(
 export async function pollIdentityChecks(
   context: ServerContext,
 ): Promise<void> {
-  const pendingChecks = await listDocuments(
-    context.database
-      .getCollection('identityChecks')
-      .where('status', '==', 'pending')
-      .orderBy('createdAt')
-      .limit(MAX_CHECKS_PER_RUN),
-  );
-  await processEach('pollIdentityChecks', pendingChecks, check =>
+  const pendingChecks = context.database
+    .getCollection('identityChecks')
+    .where('status', '==', 'pending')
+    .orderBy('createdAt');
+  await processEachDocument('pollIdentityChecks', pendingChecks, check =>
     pollCheck(context, check),
   );
 }

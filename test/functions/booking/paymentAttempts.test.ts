@@ -73,6 +73,19 @@ describe('the payment page', () => {
     );
   });
 
+  test('confirms a paid booking even when its new card cannot be stored', async () => {
+    const { paymentProvider } = backend.context;
+    const booking = await driver.bookRental({
+      payment: { kind: 'new_card', shouldSaveCard: true },
+    });
+    await paymentProvider.payWithNewCard(getIntentId(booking), 'succeeds');
+    paymentProvider.injectFault({ method: 'listSavedCards', timing: 'before' });
+
+    expect((await driver.runJobAfter(MINUTE_MS, booking)).status).toBe(
+      'confirmed',
+    );
+  });
+
   test('stays open while the payment is processing', async () => {
     const booking = await bookWithCard('challenged');
     await backend.context.paymentProvider.startProcessing(getIntentId(booking));

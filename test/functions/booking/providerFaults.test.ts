@@ -5,6 +5,9 @@ import { PaymentProviderError } from '../../../functions/src/providers/paymentPr
 import { setUpBookingDriver } from '../support/bookingDriver';
 import { setUpTestBackend } from '../support/testBackend';
 
+// The totals are fixed when an invoice is queued. Rendering its files would take most of each test's time.
+jest.mock('../../../functions/src/documents/invoices/issueInvoices');
+
 const backend = setUpTestBackend();
 const driver = setUpBookingDriver(backend);
 
@@ -71,6 +74,29 @@ const SCENARIOS = [
         booking.payments[0].intentId,
       );
       return driver.submitCancellation(await finishInterruptedSteps(booking));
+    },
+  },
+  {
+    name: 'a first payment with a new card, whose intent was created without a reply',
+    calls: ['createCustomer', 'findIntent', 'getStatus', 'listSavedCards'],
+    expected: { chargedCents: 7_200, refundedCents: 0 },
+    async run() {
+      const { paymentProvider } = backend.context;
+      await driver.updateCustomer({ providerCustomerId: null });
+      paymentProvider.injectFault({ method: 'createIntent', timing: 'after' });
+      const booking = await driver.bookRental({
+        payment: { kind: 'new_card', shouldSaveCard: true },
+      });
+      await driver.runJobAfter(MINUTE_MS, booking);
+      // The job waits two minutes after a second failure.
+      backend.context.clock.advanceBy(MINUTE_MS);
+      const { payments } = await driver.runJobAfter(MINUTE_MS, booking);
+      await paymentProvider.payWithNewCard(payments[0].intentId, 'succeeds', {
+        shouldSaveCard: true,
+      });
+      await finishInterruptedSteps(booking);
+      driver.moveClockBeforePickup(booking, 10 * HOUR_MS);
+      return driver.submitCancellation(booking, 7_200);
     },
   },
   {

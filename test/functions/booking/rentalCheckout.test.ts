@@ -1,5 +1,6 @@
 import { parseRomeTime } from '@corsia/domain';
 
+import * as signing from '../../../functions/src/core/signing';
 import { buildVehicle } from '../../factories/catalogue';
 import { listOutcomes, setUpBookingDriver } from '../support/bookingDriver';
 import { setUpTestBackend } from '../support/testBackend';
@@ -39,6 +40,16 @@ test('authorizes the amount payable without capturing it', async () => {
     capturedCents: 0,
     refundedCents: 0,
   });
+});
+
+test('draws another reference when the first is taken', async () => {
+  const { reference } = await driver.bookRental();
+  jest
+    .spyOn(signing, 'generateReadableCode')
+    .mockReturnValueOnce(reference)
+    .mockReturnValueOnce('K7M2P9');
+
+  expect((await driver.bookRental()).reference).toBe('K7M2P9');
 });
 
 test('charges a repeated extra once', async () => {

@@ -5,6 +5,7 @@ import { logger } from 'firebase-functions';
 
 import { buildRentalSearch } from '../../factories/catalogue';
 import { buildQuote } from '../../factories/transfer';
+import { buildSavedCard } from '../../factories/wallet';
 import { saveTestCard } from '../../fakes/payments/saveTestCard';
 
 export const CUSTOMER_ID = 'customer-1';
@@ -17,10 +18,23 @@ export function setUpBookingDriver(backend) {
   const savedCardIds = new Map();
 
   const driver = {
+    /** Writes what `saveTestCard` would, in one round trip instead of ten. */
     async saveCustomerWithCard(overrides = {}, cardName = 'succeeds') {
-      const user = await backend.saveCustomer(overrides);
-      const card = await saveTestCard(backend.context, user.id, cardName);
-      savedCardIds.set(user.id, card.id);
+      const providerCustomerId = `provider-customer-${randomUUID()}`;
+      const { name, ...card } =
+        await backend.context.paymentProvider.addSavedCard(
+          providerCustomerId,
+          cardName,
+        );
+      const userId = overrides.id ?? CUSTOMER_ID;
+      savedCardIds.set(userId, card.providerRef);
+      const [user] = await Promise.all([
+        backend.saveCustomer({ providerCustomerId, ...overrides }),
+        backend.saveDocument(
+          'savedCards',
+          buildSavedCard({ ...card, id: card.providerRef, userId }),
+        ),
+      ]);
       return user;
     },
     updateCustomer: (changes, userId = CUSTOMER_ID) =>

@@ -5,18 +5,13 @@ import {
 } from '@corsia/domain';
 
 import type { ServerContext } from '../../core/context';
-import {
-  type Database,
-  deleteDocuments,
-  listDocuments,
-} from '../../core/database';
-import { processEach } from '../../core/processEach';
+import { type Database, deleteDocuments } from '../../core/database';
+import { processEachDocument } from '../../core/processEach';
 import { deleteLogin } from '../logins';
 import { listDeletionPolicies } from './deletionPolicies';
 import { eraseTripRecords } from './eraseTripRecords';
 
 const MONTHS_PER_YEAR = 12;
-const MAX_DELETIONS_PER_RUN = 50;
 
 async function eraseCustomerDocuments(
   database: Database,
@@ -92,13 +87,10 @@ export async function advanceDeletion(
 export async function advanceDueDeletions(
   context: ServerContext,
 ): Promise<void> {
-  const dueDeletions = await listDocuments(
-    context.database
-      .getCollection('accountDeletions')
-      .where('dueAt', '<=', new Date(context.clock.getNowMs()))
-      .limit(MAX_DELETIONS_PER_RUN),
-  );
-  await processEach('advanceDueDeletions', dueDeletions, deletion =>
+  const dueDeletions = context.database
+    .getCollection('accountDeletions')
+    .where('dueAt', '<=', new Date(context.clock.getNowMs()));
+  await processEachDocument('advanceDueDeletions', dueDeletions, deletion =>
     advanceDeletion(context, deletion),
   );
 }

@@ -5,27 +5,27 @@ import {
   PAYMENT_WINDOW_MINUTES,
 } from '@corsia/domain';
 
-import { generateReadableCode } from '../../core/signing';
 import { createCustomerOrigin } from '../state/transitions';
 import type { CheckoutScope, TripFields } from './preparedTrip';
-
-const REFERENCE_LENGTH = 6;
 
 /** A booking in `pending_payment` that has no payment attempt yet. */
 export function createPendingBooking(
   { bookingId, user, nowMs }: CheckoutScope,
   trip: TripFields,
-  choices: Pick<
+  details: Pick<
     Booking,
-    'language' | 'discountCents' | 'discountCode' | 'pointsRedeemed'
+    | 'reference'
+    | 'language'
+    | 'discountCents'
+    | 'discountCode'
+    | 'pointsRedeemed'
   >,
 ): Booking {
   const { firstName, lastName, email, phone } = user;
   return {
     ...trip,
-    ...choices,
+    ...details,
     id: bookingId,
-    reference: generateReadableCode(REFERENCE_LENGTH),
     userId: user.id,
     customer: { firstName, lastName, email, phone },
     status: 'pending_payment',

@@ -15,7 +15,12 @@ import {
 import { addPoints } from '../../club/addPoints';
 import { claimDiscountCode, readDiscountCode } from '../../club/discountCodes';
 import type { CustomerContext } from '../../core/context';
-import { encodeChanges, requireData } from '../../core/database';
+import {
+  encodeChanges,
+  readDocumentPair,
+  requireData,
+} from '../../core/database';
+import { generateUnusedCode } from '../../core/generateUnusedCode';
 import { reconcileBooking } from '../reconcilePayment';
 import { deriveBooking } from '../state/deriveBooking';
 import {
@@ -29,6 +34,7 @@ import { prepareRental } from './prepareRental';
 import { prepareTransfer } from './prepareTransfer';
 
 const BOOKING_ID_LENGTH = 24;
+const REFERENCE_LENGTH = 6;
 
 /** A repeated request addresses the same document, so it cannot book twice. */
 function getBookingId(userId: string, requestId: string): string {
@@ -115,7 +121,7 @@ async function insertBooking(
     );
   }
 
-  const [preparedTrip, source, discountCode] = await Promise.all([
+  const [preparedTrip, source, discountCode, reference] = await Promise.all([
     trip.type === 'rental'
       ? prepareRental(scope, trip)
       : prepareTransfer(scope, trip),
@@ -123,6 +129,11 @@ async function insertBooking(
     checkout.discountCode
       ? readDiscountCode(database, user, checkout.discountCode)
       : null,
+    generateUnusedCode(
+      database.getCollection('bookings'),
+      'reference',
+      REFERENCE_LENGTH,
+    ),
     assertBelowPendingLimit(scope),
   ]);
   const { discountCents, pointsRedeemed } = calculateExpectedDiscount(
@@ -132,6 +143,7 @@ async function insertBooking(
     discountCode,
   );
   const pendingBooking = createPendingBooking(scope, preparedTrip.fields, {
+    reference,
     language,
     discountCents,
     discountCode,
@@ -161,10 +173,11 @@ export async function submitCheckout(
   const bookingId = getBookingId(context.user.id, checkout.requestId);
 
   const booking = await database.runTransaction(async transaction => {
-    const [bookingSnapshot, userSnapshot] = await Promise.all([
-      transaction.get(database.getReference('bookings', bookingId)),
-      transaction.get(database.getReference('users', context.user.id)),
-    ]);
+    const [bookingSnapshot, userSnapshot] = await readDocumentPair(
+      transaction,
+      database.getReference('bookings', bookingId),
+      database.getReference('users', context.user.id),
+    );
     const user = requireData(userSnapshot);
     const nowMs = clock.getNowMs();
     return (
