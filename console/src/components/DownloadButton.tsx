@@ -22,11 +22,11 @@ export function DownloadButton({
 }: DownloadButtonProps): ReactElement {
   const { t } = useTranslation();
   const connection = useConnection();
-  const { describeError } = useErrorMessage();
+  const { getErrorMessage } = useErrorMessage();
   const download = useMutation({
     mutationFn: async () =>
       saveBlob(await fetchFile(connection, fileId), fileName),
-    onError: error => toast.error(describeError(error)),
+    onError: error => toast.error(getErrorMessage(error)),
   });
 
   return (

@@ -30,10 +30,10 @@ export function ErrorNotice({
   error: Error;
   action?: ReactNode;
 }): ReactElement {
-  const { describeError } = useErrorMessage();
+  const { getErrorMessage } = useErrorMessage();
   return (
     <Notice tone="error" action={action}>
-      {describeError(error)}
+      {getErrorMessage(error)}
     </Notice>
   );
 }

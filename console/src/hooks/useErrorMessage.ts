@@ -5,15 +5,15 @@ import { useFormatters } from './useFormatters';
 
 export interface ErrorMessages {
   /** A detail whose name ends in `Cents` is shown as an amount. */
-  describeRefusal: (refusal: Refusal) => string;
-  describeError: (error: unknown) => string;
+  getRefusalMessage: (refusal: Refusal) => string;
+  getErrorMessage: (error: unknown) => string;
 }
 
 export function useErrorMessage(): ErrorMessages {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
 
-  function describeRefusal({ code, details }: Refusal): string {
+  function getRefusalMessage({ code, details }: Refusal): string {
     const values = Object.entries(details).map(
       ([name, value]): [string, string | number] => [
         name,
@@ -27,10 +27,10 @@ export function useErrorMessage(): ErrorMessages {
   }
 
   return {
-    describeRefusal,
-    describeError: error =>
+    getRefusalMessage,
+    getErrorMessage: error =>
       error instanceof ApiError
-        ? describeRefusal(error)
+        ? getRefusalMessage(error)
         : t('errors.server_unreachable'),
   };
 }

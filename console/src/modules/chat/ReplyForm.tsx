@@ -12,8 +12,8 @@ import { useReplyDraft } from './useReplyDraft';
 export function ReplyForm({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const fileInputRef = useRef<HTMLInputElement>(null);
-  const { draft, updateDraft, clearDraft } = useReplyDraft(userId);
-  const reply = useOperation('replyToCustomer', { onSuccess: clearDraft });
+  const { draft, updateDraft, resetDraft } = useReplyDraft(userId);
+  const reply = useOperation('replyToCustomer', { onSuccess: resetDraft });
   const photo = useMutation({
     mutationFn: preparePhoto,
     onSuccess: photoBase64 => updateDraft({ photoBase64 }),

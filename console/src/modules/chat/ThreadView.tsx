@@ -18,7 +18,7 @@ import { useReadReceipts } from './useReadReceipts';
 
 export function ThreadView({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
-  const { describeError } = useErrorMessage();
+  const { getErrorMessage } = useErrorMessage();
   const userQuery = useLiveDocument('users', userId);
   const { data: thread } = useLiveDocument('chatThreads', userId);
   const markAnswered = useOperation('markThreadAnswered');
@@ -42,7 +42,9 @@ export function ThreadView({ userId }: { userId: string }): ReactElement {
                     onClick={() =>
                       markAnswered.mutate(
                         { userId },
-                        { onError: error => toast.error(describeError(error)) },
+                        {
+                          onError: error => toast.error(getErrorMessage(error)),
+                        },
                       )
                     }
                   >

@@ -16,7 +16,7 @@ function createEmptyDraft(): ReplyDraft {
 export function useReplyDraft(userId: string): {
   draft: ReplyDraft;
   updateDraft: (changes: Partial<ReplyDraft>) => void;
-  clearDraft: () => void;
+  resetDraft: () => void;
 } {
   const queryClient = useQueryClient();
   const queryKey = ['replyDraft', userId];
@@ -37,6 +37,6 @@ export function useReplyDraft(userId: string): {
     draft,
     updateDraft: changes =>
       replaceDraft({ ...draft, ...changes, requestId: crypto.randomUUID() }),
-    clearDraft: () => replaceDraft(createEmptyDraft()),
+    resetDraft: () => replaceDraft(createEmptyDraft()),
   };
 }

@@ -34,7 +34,7 @@ export function DriverAccessButton({
   bookingId: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { describeError } = useErrorMessage();
+  const { getErrorMessage } = useErrorMessage();
   const {
     data: access,
     isPending,
@@ -51,7 +51,7 @@ export function DriverAccessButton({
         onClick={() =>
           mutate(
             { bookingId },
-            { onError: error => toast.error(describeError(error)) },
+            { onError: error => toast.error(getErrorMessage(error)) },
           )
         }
       >
