@@ -15,7 +15,7 @@ export function buildSubscriptionRequest(overrides = {}) {
   return {
     ...buildSubscriptionTerms(),
     id: 'subscription-request-1',
-    userId: 'user-1',
+    userId: 'customer-1',
     customer: {
       firstName: 'Giulia',
       lastName: 'Rossi',

@@ -3,7 +3,7 @@ import type { Reward } from '@corsia/domain';
 export const REWARDS: Reward[] = [
   {
     id: 'voucher-10',
-    title: { en: '€10 off a trip', it: 'Buono viaggio da 10 €' },
+    title: { en: '€10 off a trip', it: 'Buono da 10 €' },
     costPoints: 900,
     valueCents: 1_000,
     minTier: 'base',
@@ -11,7 +11,7 @@ export const REWARDS: Reward[] = [
   },
   {
     id: 'voucher-25',
-    title: { en: '€25 off a trip', it: 'Buono viaggio da 25 €' },
+    title: { en: '€25 off a trip', it: 'Buono da 25 €' },
     costPoints: 2_100,
     valueCents: 2_500,
     minTier: 'silver',
@@ -19,7 +19,7 @@ export const REWARDS: Reward[] = [
   },
   {
     id: 'voucher-50',
-    title: { en: '€50 off a trip', it: 'Buono viaggio da 50 €' },
+    title: { en: '€50 off a trip', it: 'Buono da 50 €' },
     costPoints: 4_000,
     valueCents: 5_000,
     minTier: 'gold',

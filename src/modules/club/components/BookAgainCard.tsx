@@ -43,4 +43,4 @@ export function BookAgainCard(): ReactElement | null {
   return booking ? <ProposedTrip booking={booking} /> : null;
 }
 
-const styles = StyleSheet.create({ image: { width: 96 } });
+const styles = StyleSheet.create({ image: { width: 80 } });

@@ -47,6 +47,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
-    backgroundColor: colors.accentContainer,
+    backgroundColor: colors.surfaceInverse,
   },
 }));

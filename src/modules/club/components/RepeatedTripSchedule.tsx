@@ -20,9 +20,31 @@ export function RepeatedTripSchedule({
   const { t } = useTranslation('club');
   const { formatDateTime } = useFormatters();
   const editTrip = useEditRepeatedTrip(booking, startAt);
-  const isRental = booking.type === 'rental';
-  const isArrival = !isRental && booking.trip.scheduledArrivalAt !== null;
 
+  if (booking.type === 'rental') {
+    const { returnAt } = buildRepeatedRentalSearch(booking, startAt);
+    return (
+      <ListGroup>
+        <ListRow
+          icon="calendar-outline"
+          title={formatDateTime(startAt)}
+          value={t('bookAgain.rentalPickup')}
+        />
+        <ListRow
+          icon="return-down-back-outline"
+          title={formatDateTime(returnAt)}
+          value={t('bookAgain.return')}
+        />
+        <ListRow
+          icon="options-outline"
+          title={t('bookAgain.edit')}
+          onPress={editTrip}
+        />
+      </ListGroup>
+    );
+  }
+
+  const isArrival = booking.trip.scheduledArrivalAt !== null;
   return (
     <ListGroup>
       <ListRow
@@ -30,15 +52,6 @@ export function RepeatedTripSchedule({
         title={formatDateTime(startAt)}
         value={t(isArrival ? 'bookAgain.landing' : 'bookAgain.pickup')}
       />
-      {isRental && (
-        <ListRow
-          icon="return-down-back-outline"
-          title={formatDateTime(
-            buildRepeatedRentalSearch(booking, startAt).returnAt,
-          )}
-          value={t('bookAgain.return')}
-        />
-      )}
       <ListRow
         icon="options-outline"
         title={t(isArrival ? 'bookAgain.editArrival' : 'bookAgain.edit')}

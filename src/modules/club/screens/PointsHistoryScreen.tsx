@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, ListSkeleton, Screen } from '@/components';
-import { PagedList } from '@/components/PagedList/PagedList';
+import {
+  Card,
+  EmptyState,
+  ListSkeleton,
+  PagedList,
+  Screen,
+} from '@/components';
 
 import { PointsEntryRow } from '../components/PointsEntryRow';
 import { usePointsEntries } from '../hooks/usePointsEntries';

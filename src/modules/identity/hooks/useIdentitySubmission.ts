@@ -1,10 +1,10 @@
 import { IDENTITY_PHOTO_KINDS, type IdentityPhotoKind } from '@corsia/domain';
-import { nanoid } from '@reduxjs/toolkit';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Photo } from '@/device';
 import { useOperation } from '@/hooks/useOperation';
+import { createRequestId, useRequestId } from '@/hooks/useRequestId';
 
 export interface CapturedPhoto {
   kind: IdentityPhotoKind;
@@ -24,17 +24,13 @@ export interface IdentitySubmission {
   submitPhotos: () => void;
 }
 
-function createRequestId(): string {
-  return `identity-${nanoid()}`;
-}
-
 export function useIdentitySubmission(): IdentitySubmission {
   const uploadPhoto = useOperation('uploadPhoto');
   const submitIdentityCheck = useOperation('submitIdentityCheck');
   const [photosByKind, setPhotosByKind] = useState<
     Partial<Record<IdentityPhotoKind, CapturedPhoto>>
   >({});
-  const [requestId, setRequestId] = useState(createRequestId);
+  const [requestId, renewRequestId] = useRequestId();
   const capturedPhotos = IDENTITY_PHOTO_KINDS.flatMap(
     kind => photosByKind[kind] ?? [],
   );
@@ -83,7 +79,7 @@ export function useIdentitySubmission(): IdentitySubmission {
         uploadRequestId: createRequestId(),
         fileId: null,
       });
-      setRequestId(createRequestId());
+      renewRequestId();
       submission.reset();
     },
     submitPhotos: () => submission.mutate(),

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, Skeleton } from '@/components';
-import { PagedList } from '@/components/PagedList/PagedList';
+import { EmptyState, PagedList, Screen, Skeleton } from '@/components';
 import type { RootScreenProps } from '@/navigation/types';
 import { homeActions } from '@/store/home.slice';
 import { useAppDispatch } from '@/store/hooks';
