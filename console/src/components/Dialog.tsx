@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 import {
   type ReactElement,
   type ReactNode,
+  type SyntheticEvent,
   useId,
   useLayoutEffect,
   useRef,
@@ -34,6 +35,13 @@ export function Dialog({
     return () => dialog?.close();
   }, []);
 
+  function requestClose(event: SyntheticEvent): void {
+    event.preventDefault();
+    // An enlarged photo can be open above another dialog.
+    event.stopPropagation();
+    onRequestClose();
+  }
+
   return (
     <dialog
       ref={dialogRef}
@@ -42,14 +50,10 @@ export function Dialog({
       // Browsers let a page prevent the `cancel` event only once in a row, so the key itself is handled.
       onKeyDown={event => {
         if (event.key === 'Escape') {
-          event.preventDefault();
-          onRequestClose();
+          requestClose(event);
         }
       }}
-      onCancel={event => {
-        event.preventDefault();
-        onRequestClose();
-      }}
+      onCancel={requestClose}
     >
       <header className="dialog-header">
         <h2 id={titleId}>{title}</h2>

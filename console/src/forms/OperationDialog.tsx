@@ -61,10 +61,16 @@ export function OperationDialog<
   // The operation's own write reaches the listeners before its reply, and is not a conflict.
   const isBusy = isPending || isSuccess;
 
+  function validateValues(values: Values): object {
+    return getFieldErrors(
+      operations[operation].inputSchema,
+      buildInput(values),
+    );
+  }
+
   const formik = useFormik<Values>({
     initialValues,
-    validate: values =>
-      getFieldErrors(operations[operation].inputSchema, buildInput(values)),
+    validate: validateValues,
     onSubmit: values =>
       mutate(buildInput(values), {
         onSuccess: () => {

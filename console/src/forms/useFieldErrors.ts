@@ -12,7 +12,7 @@ export function useFieldErrors(): (
   input: unknown,
 ) => object {
   const { t } = useTranslation();
-  const { describeRefusal } = useErrorMessage();
+  const { getRefusalMessage } = useErrorMessage();
   const { formatAmount, formatInteger } = useFormatters();
 
   function describeIssue(issue: z.core.$ZodIssue): string {
@@ -36,7 +36,7 @@ export function useFieldErrors(): (
     if (issue.code === 'invalid_format' && issue.format === 'date') {
       return t('common.form.dateInvalid');
     }
-    return describeRefusal(convertIssueToRefusal(issue));
+    return getRefusalMessage(convertIssueToRefusal(issue));
   }
 
   return (schema, input) =>
