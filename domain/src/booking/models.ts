@@ -70,6 +70,8 @@ export interface DerivedBookingFields {
 export interface BookingBase extends DerivedBookingFields {
   id: string;
   reference: string;
+  /** The `submitCheckout` request that made it, by which the app recognizes it after a lost reply. */
+  requestId: string;
   userId: string;
   customer: {
     firstName: string;
