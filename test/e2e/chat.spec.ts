@@ -1,6 +1,11 @@
 import { JPEG_BASE64 } from '../factories/chat';
 import { bookRental, expect, fetchEmails, test } from './support';
-import { createChatDriver, replyAsAgent, saveMessages } from './support/chat';
+import {
+  createChatDriver,
+  replyAsAgent,
+  saveMessages,
+  waitUntilReplyIsSent,
+} from './support/chat';
 
 test(
   'acceptance 12: at 21:00 the banner shows 8:00, and a message sent offline is queued, then sent',
@@ -29,14 +34,16 @@ test("an agent's reply shows a badge until the customer opens the chat", async (
   app,
   agent,
   customer,
+  database,
   t,
 }) => {
-  await app.open(customer);
-
   await replyAsAgent(agent, customer, {
     body: '<b>&"',
     photoBase64: JPEG_BASE64,
   });
+  await waitUntilReplyIsSent(database, customer);
+
+  await app.open(customer);
   await page.getByRole('tab', { name: 'Chat, 1 new' }).click();
 
   await expect(
@@ -80,10 +87,12 @@ test('a confirmation arrives as an email and as a card that opens the booking, w
   page,
   app,
   customer,
+  database,
   t,
 }) => {
   const chat = createChatDriver(page, t);
   const { reference } = await bookRental(customer);
+  await waitUntilReplyIsSent(database, customer);
   await app.open(customer);
   await chat.open();
 

@@ -1,7 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@corsia/domain';
 
 import { FIRESTORE_ORIGIN } from '../../dev/stack/addresses';
-import { createChatDriver, saveMessages } from '../e2e/support/chat';
+import {
+  createChatDriver,
+  saveMessages,
+  waitUntilReplyIsSent,
+} from '../e2e/support/chat';
 import { bookRental, expect, test } from './support';
 
 const subject = { bookingId: 'booking-1', reference: 'P4X9TB' };
@@ -159,6 +163,7 @@ test('attached booking, then a refusal', async ({
 }) => {
   const chat = createChatDriver(page, t);
   const booking = await bookRental(customer);
+  await waitUntilReplyIsSent(database, customer);
   await app.open(customer);
   await chat.open();
   await page

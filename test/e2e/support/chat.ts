@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
+import { expect } from '@playwright/test';
 
 import { buildMessage } from '../../factories/chat';
 
@@ -52,4 +53,12 @@ export async function saveMessages(database, customer, messages) {
     });
     await database.getReference('messages', message.id).set(message);
   }
+}
+
+/** Call before the app opens: the Firestore emulator can drop a write that coincides with a listener's start. */
+export async function waitUntilReplyIsSent(database, customer) {
+  const reference = database.getReference('chatThreads', customer.id);
+  await expect
+    .poll(async () => (await reference.get()).data()?.customerUnreadCount)
+    .toBe(1);
 }
