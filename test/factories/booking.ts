@@ -43,6 +43,7 @@ function buildCommonFields({
   return {
     id: 'booking-1',
     reference: 'K7M2QX',
+    requestId: 'checkout-1',
     userId: 'customer-1',
     customer: {
       firstName: 'Giulia',

@@ -6,8 +6,8 @@ export const MAX_NOTE_LENGTH = 500;
 
 const MAX_INSTANT_MS = Date.UTC(2100, 0, 1);
 
-/** Safe as one segment of a Firestore path, which reserves ids that start with `__`. */
-export const documentIdSchema = z.string().regex(/^(?!__)[\w-]{1,200}$/);
+/** Safe in a Firestore path, alone or joined to another id by `_`. Firestore reserves ids that start with `__`. */
+export const documentIdSchema = z.string().regex(/^(?!__|_$)[\w-]{1,200}$/);
 
 /** Chosen by the client and repeated on a retry, so that the operation takes effect once. */
 export const requestIdSchema = z.string().regex(/^(?!__)[\w-]{8,64}$/);

@@ -10,10 +10,7 @@ import {
 
 import type { ServerContext } from '../core/context';
 import { requireData } from '../core/database';
-import {
-  type PaymentIntent,
-  PaymentProviderError,
-} from '../providers/paymentProvider';
+import type { PaymentIntent } from '../providers/paymentProvider';
 import { ensureProviderCustomer } from '../wallet/ensureProviderCustomer';
 import { type BookingUpdate, createIntentUpdate } from './providerUpdates';
 import { requirePayment } from './state/payments';
@@ -23,10 +20,6 @@ const MIN_INTENT_LIFETIME_MS = 5 * MINUTE_MS;
 
 /** `user` is the booking's customer. A customer's request has it, which saves a read. */
 export type PaymentContext = ServerContext & { user?: User };
-
-function isRejection(error: unknown): boolean {
-  return error instanceof PaymentProviderError && error.kind === 'rejected';
-}
 
 function requireIntentId({ id, intentId }: Payment): string {
   if (intentId === null) {
@@ -73,39 +66,18 @@ async function createIntent(
   });
 }
 
-/** A rejection means that the intent is in another state, as after a parallel call or a lapse. */
-async function readIntentAfterRejection(
+function confirmIntent(
   { paymentProvider }: ServerContext,
-  intentId: string,
-  error: unknown,
-): Promise<PaymentIntent> {
-  if (!isRejection(error)) {
-    throw error;
-  }
-  return paymentProvider.getStatus(intentId);
-}
-
-async function confirmIntent(
-  context: ServerContext,
   payment: Payment,
 ): Promise<PaymentIntent> {
   const { id, cardProviderRef, purpose } = payment;
   if (cardProviderRef === null) {
     throw new Error(`payment ${id} has no cardProviderRef`);
   }
-  const intentId = requireIntentId(payment);
-  try {
-    return await context.paymentProvider.confirmIntent(intentId, {
-      providerRef: cardProviderRef,
-      initiator: purpose === 'trip' ? 'customer' : 'merchant',
-    });
-  } catch (error) {
-    const intent = await readIntentAfterRejection(context, intentId, error);
-    // The intent can still be paid, so it was the card that the provider rejected.
-    return intent.state === 'pending'
-      ? { ...intent, state: 'declined', declineReason: 'invalid_card' }
-      : intent;
-  }
+  return paymentProvider.confirmIntent(requireIntentId(payment), {
+    providerRef: cardProviderRef,
+    initiator: purpose === 'trip' ? 'customer' : 'merchant',
+  });
 }
 
 function runIntentAction(
@@ -122,14 +94,11 @@ function runIntentAction(
       return confirmIntent(context, payment);
     case 'void':
       return paymentProvider.cancelIntent(requireIntentId(payment));
-    case 'capture': {
-      const intentId = requireIntentId(payment);
-      return paymentProvider
-        .capturePayment(intentId, sumAmounts(action.items))
-        .catch((error: unknown) =>
-          readIntentAfterRejection(context, intentId, error),
-        );
-    }
+    case 'capture':
+      return paymentProvider.capturePayment(
+        requireIntentId(payment),
+        sumAmounts(action.items),
+      );
   }
 }
 
@@ -139,17 +108,10 @@ async function submitRefund(
   payment: Payment,
   refund: Refund,
 ): Promise<BookingUpdate> {
-  const result = await paymentProvider
-    .refundPayment(requireIntentId(payment), {
-      reference: `${bookingId}_${refund.id}_${refund.attemptNumber}`,
-      amountCents: refund.amountCents,
-    })
-    .catch((error: unknown) => {
-      if (!isRejection(error)) {
-        throw error;
-      }
-      return { id: null, state: 'failed' as const };
-    });
+  const result = await paymentProvider.refundPayment(requireIntentId(payment), {
+    reference: `${bookingId}_${refund.id}_${refund.attemptNumber}`,
+    amountCents: refund.amountCents,
+  });
   return (booking, nowMs) => applyRefundResult(booking, refund, result, nowMs);
 }
 

@@ -15,6 +15,7 @@ export function createPendingBooking(
   details: Pick<
     Booking,
     | 'reference'
+    | 'requestId'
     | 'language'
     | 'discountCents'
     | 'discountCode'

@@ -113,7 +113,7 @@ async function insertBooking(
   checkout: Checkout,
 ): Promise<Booking> {
   const { database, transaction, user, bookingId, nowMs } = scope;
-  const { trip, payment, language } = checkout;
+  const { trip, payment, language, requestId } = checkout;
   if (!isProfileComplete(user)) {
     throw new ApiError(
       'profile_incomplete',
@@ -144,6 +144,7 @@ async function insertBooking(
   );
   const pendingBooking = createPendingBooking(scope, preparedTrip.fields, {
     reference,
+    requestId,
     language,
     discountCents,
     discountCode,
