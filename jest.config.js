@@ -51,5 +51,12 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       setupFiles: ['<rootDir>/test/functions/support/requireEmulators.ts'],
     },
+    {
+      ...nodeProject,
+      displayName: 'load',
+      roots: ['test/load'],
+      testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/functions/support/requireEmulators.ts'],
+    },
   ],
 };

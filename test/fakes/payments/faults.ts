@@ -21,44 +21,53 @@ export interface FaultControls {
   clearFaults: () => void;
 }
 
+/** Asks `chooseFault` before each call whether it fails, and when. */
+export function injectFaults(
+  calls: RemoteCalls,
+  chooseFault: (method: keyof RemoteCalls) => Fault['timing'] | null,
+): RemoteCalls {
+  const entries = Object.entries(calls) as [
+    keyof RemoteCalls,
+    (...parameters: unknown[]) => Promise<unknown>,
+  ][];
+  return Object.fromEntries(
+    entries.map(([method, call]) => [
+      method,
+      async (...parameters: unknown[]) => {
+        const timing = chooseFault(method);
+        if (timing === null) {
+          return call(...parameters);
+        }
+        if (timing === 'after') {
+          await call(...parameters);
+        }
+        throw new PaymentProviderError(
+          'unavailable',
+          `injected fault ${timing} ${method}`,
+        );
+      },
+    ]),
+  ) as RemoteCalls;
+}
+
 export function addFaultInjection(
   calls: RemoteCalls,
 ): RemoteCalls & FaultControls {
   const faults = new Map<keyof RemoteCalls, Required<Fault>>();
   const calledMethods: (keyof RemoteCalls)[] = [];
 
-  async function runCall(
-    method: keyof RemoteCalls,
-    call: () => Promise<unknown>,
-  ): Promise<unknown> {
+  function takeFault(method: keyof RemoteCalls): Fault['timing'] | null {
     calledMethods.push(method);
     const fault = faults.get(method);
     if (!fault || fault.count === 0) {
-      return call();
+      return null;
     }
     fault.count -= 1;
-    if (fault.timing === 'after') {
-      await call();
-    }
-    throw new PaymentProviderError(
-      'unavailable',
-      `injected fault ${fault.timing} ${method}`,
-    );
+    return fault.timing;
   }
 
-  const entries = Object.entries(calls) as [
-    keyof RemoteCalls,
-    (...parameters: unknown[]) => Promise<unknown>,
-  ][];
-  const wrappedCalls = Object.fromEntries(
-    entries.map(([method, call]) => [
-      method,
-      (...parameters: unknown[]) => runCall(method, () => call(...parameters)),
-    ]),
-  ) as RemoteCalls;
-
   return {
-    ...wrappedCalls,
+    ...injectFaults(calls, takeFault),
     calledMethods,
     injectFault: fault => {
       faults.set(fault.method, { count: 1, ...fault });
