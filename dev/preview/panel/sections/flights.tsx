@@ -35,6 +35,7 @@ async function changeFlight(
   await callAsAgent('recordFlightStatus', {
     bookingId,
     status,
+    terminal: null,
     estimatedArr:
       delayMinutes > 0
         ? flight.scheduledArrivalAt + delayMinutes * MINUTE_MS

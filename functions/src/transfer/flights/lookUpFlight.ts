@@ -2,6 +2,7 @@ import type { FlightStatus, ParsedInput } from '@corsia/domain';
 import { logger } from 'firebase-functions';
 
 import type { PublicContext } from '../../core/context';
+import { describeError } from '../../core/describeError';
 import { consumeHourlyLimit, type HourlyLimit } from '../../core/rateLimit';
 
 const LOOKUP_LIMIT: HourlyLimit = {
@@ -23,7 +24,7 @@ export async function lookUpFlight(
   try {
     return await context.flightProvider.getStatus(flightNumber, date);
   } catch (error) {
-    logger.warn('flight lookup failed', { reason: String(error) });
+    logger.warn('flight lookup failed', describeError(error));
     return null;
   }
 }

@@ -65,6 +65,8 @@ export function QuoteOverview({
       <Panel style={styles.panel}>
         <ScrollView
           alwaysBounceVertical={false}
+          // Disabled offers take no focus, so a keyboard needs the list itself to scroll it.
+          tabIndex={isExpired ? 0 : undefined}
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
