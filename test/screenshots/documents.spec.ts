@@ -120,6 +120,8 @@ test('a document that does not load', async ({
 
   await app.goOffline();
   await getButton(page, t('common:actions.retry')).click();
-  await expect(page.getByText(t('common:offline.title'))).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: t('common:offline.title') }),
+  ).toBeVisible();
   await captureScreen('not-stored');
 });

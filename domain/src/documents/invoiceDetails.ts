@@ -3,7 +3,7 @@ import { validate as validateVatNumber } from 'stdnum/lib/cjs/it/iva';
 import { z } from 'zod';
 
 import type { ErrorCode } from '../api/errorCodes';
-import { MAX_NAME_LENGTH } from '../text';
+import { MAX_NAME_LENGTH, textSchema } from '../text';
 import { COUNTRY_CODES, ITALY } from './countries';
 import type { InvoiceDetails } from './models';
 
@@ -15,9 +15,7 @@ const MAX_CODE_LENGTH = 40;
 function createTextSchema(
   maxLength: number,
 ): z.ZodType<string, string | null | undefined> {
-  return z
-    .string()
-    .trim()
+  return textSchema
     .max(maxLength)
     .nullish()
     .transform(text => text ?? '');

@@ -36,9 +36,9 @@ const SERVICE_NAMES: Record<Booking['type'], LocalizedText> = {
 const CHARGE_NAMES: Record<Exclude<ChargeReason, 'trip'>, LocalizedText> = {
   cancellation_fee: {
     en: 'Late cancellation fee',
-    it: 'Costo di cancellazione tardiva',
+    it: 'Penale per cancellazione tardiva',
   },
-  no_show: { en: 'No-show fee', it: 'Costo di mancata presentazione' },
+  no_show: { en: 'No-show fee', it: 'Penale per mancata presentazione' },
   extra_km: { en: 'Extra kilometres', it: 'Chilometri extra' },
   fuel: { en: 'Fuel or charging', it: 'Carburante o ricarica' },
   damage: { en: 'Damage', it: 'Danni' },

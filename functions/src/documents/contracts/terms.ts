@@ -42,7 +42,7 @@ const IN_PERSON_PAYMENT: LocalizedClause = {
   ],
   it: [
     'Pagamento',
-    'Paghi l’autista a fine viaggio. Gli eventuali costi di cancellazione o di mancata presentazione restano dovuti fino al saldo.',
+    'Paghi l’autista a fine viaggio. Le eventuali penali per cancellazione o mancata presentazione restano dovute fino al saldo.',
   ],
 };
 

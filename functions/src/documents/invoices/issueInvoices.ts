@@ -2,7 +2,8 @@ import type { Invoice, InvoiceDetails } from '@corsia/domain';
 import { logger } from 'firebase-functions';
 
 import type { ServerContext } from '../../core/context';
-import { listDocuments, requireData } from '../../core/database';
+import { readPages, requireData } from '../../core/database';
+import { describeError } from '../../core/describeError';
 import { saveFile } from '../../files/saveFile';
 import { notifyCustomer } from '../../notifications/notifyCustomer';
 import { assignInvoiceNumber } from './assignInvoiceNumber';
@@ -12,7 +13,6 @@ import { renderInvoiceXml } from './renderInvoiceXml';
 
 // Every step is idempotent and the status changes last, so an interrupted invoice stays queued for the job.
 
-const JOB_PAGE_SIZE = 100;
 const FILE_TYPES = {
   receipt: 'application/pdf',
   pdf: 'application/pdf',
@@ -147,7 +147,7 @@ export async function issueInvoices(
     } catch (error) {
       logger.error('invoice stays queued', {
         invoiceId: invoice.id,
-        reason: String(error),
+        ...describeError(error),
       });
     }
   }
@@ -159,7 +159,8 @@ export async function issueQueuedInvoices(
   const query = context.database
     .getCollection('invoices')
     .where('status', '==', 'queued')
-    .orderBy('settledAt')
-    .limit(JOB_PAGE_SIZE);
-  await issueInvoices(context, await listDocuments(query));
+    .orderBy('settledAt');
+  for await (const invoices of readPages(query)) {
+    await issueInvoices(context, invoices);
+  }
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components';
+import { ListGroup, ListRow } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { useSavedCards } from '../hooks/useSavedCards';
@@ -29,17 +29,16 @@ export function DepositCardNotice({
   }
 
   return (
-    <Banner
-      tone="warning"
-      icon="card-outline"
-      title={t('deposit.title')}
-      message={t('deposit.message', {
-        deposit: formatPrice(booking.vehicle.depositCents),
-      })}
-      action={{
-        label: t('addCard'),
-        onPress: () => navigation.navigate('SavedCards'),
-      }}
-    />
+    <ListGroup>
+      <ListRow
+        icon="card-outline"
+        iconVariant="tile"
+        title={t('deposit.title')}
+        subtitle={t('deposit.message', {
+          deposit: formatPrice(booking.vehicle.depositCents),
+        })}
+        onPress={() => navigation.navigate('SavedCards')}
+      />
+    </ListGroup>
   );
 }

@@ -11,6 +11,10 @@ interface PaymentPageSheetProps {
   /** `null` closes the sheet. The outcome arrives in the booking or the saved cards, never from the page. */
   url: string | null;
   onClose: () => void;
+  /** Called as the sheet starts to open. */
+  onShow?: () => void;
+  /** Called after the closing animation, when iOS can navigate. */
+  onHidden?: () => void;
 }
 
 function PaymentPage({
@@ -73,6 +77,8 @@ function PaymentPage({
 export function PaymentPageSheet({
   url,
   onClose,
+  onShow,
+  onHidden,
 }: PaymentPageSheetProps): ReactElement {
   const { t } = useTranslation('wallet');
 
@@ -80,6 +86,8 @@ export function PaymentPageSheet({
     <BottomSheet
       isVisible={url !== null}
       onClose={onClose}
+      onShow={onShow}
+      onHidden={onHidden}
       title={t('paymentPage.title')}
       scrollable={false}
       padded={false}

@@ -5,7 +5,7 @@ import type { LiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
 import { useUserLiveQuery } from '@/hooks/useUserLiveQuery';
 
-/** The default card comes first. Expired cards are included. */
+/** The default card comes first, then the others by latest expiry. Expired cards are included. */
 export function useSavedCards(): LiveQuery<SavedCard[]> {
   const { wallet } = useServices();
   const query = useUserLiveQuery({
@@ -17,7 +17,9 @@ export function useSavedCards(): LiveQuery<SavedCard[]> {
     () =>
       query.data &&
       [...query.data].sort(
-        (first, second) => Number(second.isDefault) - Number(first.isDefault),
+        (first, second) =>
+          Number(second.isDefault) - Number(first.isDefault) ||
+          second.expYear - first.expYear,
       ),
     [query.data],
   );
