@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { defineOperation } from '../api/defineOperation';
 import { photoBase64Schema } from '../files/operations';
-import { documentIdSchema, requestIdSchema } from '../text';
+import { documentIdSchema, requestIdSchema, textSchema } from '../text';
 import { MAX_MESSAGE_LENGTH } from './models';
 
-export const messageBodySchema = z.string().trim().max(MAX_MESSAGE_LENGTH);
+export const messageBodySchema = textSchema.max(MAX_MESSAGE_LENGTH);
 
 const threadSchema = z.object({ userId: documentIdSchema });
 
