@@ -2,7 +2,7 @@ import { emailSchema, systemClock } from '@corsia/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { grantAgentRole, revokeAgentRole } from './account/agentRole';
 import { createDatabase } from './core/database';

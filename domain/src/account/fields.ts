@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../text/fields';
 import { MINUTE_MS, SECOND_MS } from '../time/units';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { accountOperations } from '../account';
 import { bookingOperations } from '../booking';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createRequiredTextSchema } from '../text';
 import { convertCallableError, parseInput } from './refusals';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const MAX_DISCOUNT_CODE_LENGTH = 40;
 

@@ -1,5 +1,5 @@
 import { getDistance } from 'geolib';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
