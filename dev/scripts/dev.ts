@@ -1,6 +1,7 @@
 import { existsSync, rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { context } from 'esbuild';
+import { seedCustomerHistory } from '../seed/history/seedCustomerHistory';
 import { LOGIN_DESCRIPTIONS, TEST_LOGINS, TEST_PASSWORD } from '../seed/logins';
 import { seedEmulators } from '../seed/seedEmulators';
 import {
@@ -65,14 +66,17 @@ void runScript(async () => {
   }
 
   await watchFunctions();
-  const importArgs = existsSync(DATA_DIRECTORY)
-    ? [`--import=${DATA_DIRECTORY}`]
-    : [];
+  const isFirstRun = !existsSync(DATA_DIRECTORY);
+  const importArgs = isFirstRun ? [] : [`--import=${DATA_DIRECTORY}`];
   await startBackend(IS_LAN_ENABLED ? writeLanConfig() : 'firebase.dev.json', [
     ...importArgs,
     `--export-on-exit=${DATA_DIRECTORY}`,
   ]);
   await seedEmulators();
+  if (isFirstRun) {
+    console.log("Booking the sample customer's trips (first run only)");
+    await seedCustomerHistory(TEST_LOGINS.verifiedCustomer);
+  }
 
   startBackgroundProcess(
     'react-native',

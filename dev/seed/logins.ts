@@ -21,7 +21,8 @@ export const TEST_LOGINS = {
 };
 
 export const LOGIN_DESCRIPTIONS = {
-  [TEST_LOGINS.verifiedCustomer.id]: 'Verified customer with a saved card',
+  [TEST_LOGINS.verifiedCustomer.id]:
+    'Verified customer with trips, points and a saved card',
   [TEST_LOGINS.newCustomer.id]: 'New customer, not yet verified',
   [TEST_LOGINS.agent.id]: 'Operations agent, for the console',
 };
