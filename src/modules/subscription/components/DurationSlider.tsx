@@ -22,8 +22,8 @@ export function DurationSlider({
 }: DurationSliderProps): ReactElement {
   const { t } = useTranslation('subscription');
   const { colors } = useTheme();
-  // The native slider owns its position: a `value` that follows a drag makes the thumb jump back.
-  const [initialMonths] = useState(months);
+  // `value` is held during a drag, because a late update would pull the native thumb back.
+  const [dragStartMonths, setDragStartMonths] = useState<number | null>(null);
   const durationText = t('months', { count: months });
 
   return (
@@ -45,12 +45,14 @@ export function DurationSlider({
         minimumValue={MIN_SUBSCRIPTION_MONTHS}
         maximumValue={MAX_SUBSCRIPTION_MONTHS}
         step={1}
-        value={initialMonths}
+        value={dragStartMonths ?? months}
         tapToSeek
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.controlBorder}
         thumbTintColor={colors.primary}
+        onSlidingStart={() => setDragStartMonths(months)}
         onValueChange={onChange}
+        onSlidingComplete={() => setDragStartMonths(null)}
         style={styles.slider}
       />
       <View aria-hidden style={styles.row}>

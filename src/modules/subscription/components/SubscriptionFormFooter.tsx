@@ -23,6 +23,7 @@ export function SubscriptionFormFooter({
       <>
         <Banner
           tone="success"
+          icon="chatbubble-ellipses-outline"
           title={t('submitted.title')}
           message={t('submitted.message')}
         />
