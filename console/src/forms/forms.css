@@ -52,8 +52,11 @@ textarea.control {
   resize: vertical;
 }
 select.control {
+  appearance: none;
+  background: var(--surface) url('../assets/chevron.svg') no-repeat right 8px
+    center;
   cursor: pointer;
-  padding: 0 6px;
+  padding-right: 30px;
 }
 .control-compact {
   border-color: var(--border-strong);

@@ -32,6 +32,11 @@ test.each([
     buildTransferBooking({ pickupAt: NOW_MS + 49 * HOUR_MS }),
     [],
   ],
+  [
+    'a cancelled flight without a driver',
+    buildArrival(15, { status: 'confirmed', isFlightCancelled: true }),
+    ['flight_cancelled'],
+  ],
   ['a flight on time', buildArrival(15), []],
   ['a flight 40 minutes late', buildArrival(55), ['flight_late']],
   [

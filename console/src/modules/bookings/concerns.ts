@@ -42,10 +42,11 @@ const CONCERN_CONDITIONS: Record<
     booking.attentionReason === 'payment_step_failed',
   refund_failed: booking => booking.attentionReason === 'refund_failed',
   flight_cancelled: booking => booking.isActive && hasCancelledFlight(booking),
-  no_driver: ({ type, status, pickupAt }, nowMs) =>
-    type !== 'rental' &&
-    status === 'confirmed' &&
-    pickupAt < nowMs + ATTENTION_HORIZON_MS,
+  no_driver: (booking, nowMs) =>
+    booking.type !== 'rental' &&
+    booking.status === 'confirmed' &&
+    !booking.isFlightCancelled &&
+    booking.pickupAt < nowMs + ATTENTION_HORIZON_MS,
   return_overdue: (booking, nowMs) =>
     booking.type === 'rental' &&
     booking.status === 'in_progress' &&
