@@ -64,7 +64,7 @@ export function useComposer({
     setProblem(null);
     try {
       await messageQueue.enqueueMessage({
-        body: text.trim(),
+        body: messageBodySchema.parse(text),
         photoBase64: photo?.base64 ?? null,
         booking,
       });
