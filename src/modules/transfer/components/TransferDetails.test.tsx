@@ -50,6 +50,15 @@ test('shows a delay with the unchanged price', async () => {
   ).toBeOnTheScreen();
 });
 
+test('shows the delay of a moved pickup before the flight has loaded', async () => {
+  await renderBooking({
+    trip: FLIGHT_TRIP,
+    pickupAt: LANDING_AT + 55 * MINUTE_MS,
+  });
+
+  expect(await screen.findByText('40 min late')).toBeOnTheScreen();
+});
+
 test('offers a new flight after a cancellation, although the deadline has passed', async () => {
   await renderBooking({
     trip: FLIGHT_TRIP,

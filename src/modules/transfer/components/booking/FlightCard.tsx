@@ -22,13 +22,34 @@ interface FlightCardProps {
   trackedFlight: TrackedFlight;
 }
 
+/** A booking can be stored or delivered without its flight, and its moved pickup then gives the delay. */
+function inferFlightStatus(
+  { pickupAt }: TransferBooking,
+  { flightNumber, date, scheduledArrivalAt }: TrackedFlight,
+): FlightStatus | null {
+  const shiftMs = pickupAt - calculatePickupAfterLanding(scheduledArrivalAt);
+  if (shiftMs === 0) {
+    return null;
+  }
+  return {
+    flightNumber,
+    date,
+    scheduledArr: scheduledArrivalAt,
+    estimatedArr: scheduledArrivalAt + shiftMs,
+    status: shiftMs > 0 ? 'delayed' : 'scheduled',
+    terminal: null,
+  };
+}
+
 export function FlightCard({
   booking,
   trackedFlight,
 }: FlightCardProps): ReactElement {
   const { t } = useTranslation('transfer');
   const { formatPrice, formatTime } = useFormatters();
-  const flight = useFlight(trackedFlight.id).data;
+  const flight =
+    useFlight(trackedFlight.id).data ??
+    inferFlightStatus(booking, trackedFlight);
   const { flightNumber, scheduledArrivalAt } = trackedFlight;
   const isCancelled = booking.isFlightCancelled;
   const hasNewArrival =
