@@ -16,7 +16,5 @@
 }
 .enlarged-photo {
   border-radius: var(--radius-control);
-  max-height: 66vh;
-  object-fit: contain;
   width: 100%;
 }

@@ -15,7 +15,7 @@ import { moveRowFocus } from '../components/moveRowFocus';
 import { QueueCount } from '../components/QueueCount';
 import { type LiveList, useLiveList } from '../hooks/useLiveList';
 import { useBookingsNeedingAttention } from '../modules/bookings/list/useBookingsNeedingAttention';
-import { UNANSWERED_THREADS_QUERY } from '../modules/chat/queries';
+import { createThreadsQuery } from '../modules/chat/queries';
 import { createChecksQuery } from '../modules/identity/queries';
 import { WAITING_INVOICES_QUERY } from '../modules/invoices/queries';
 import { createRequestsQuery } from '../modules/requests/queries';
@@ -46,7 +46,7 @@ function SectionLink({
 export function SectionLinks(): ReactElement {
   const { t } = useTranslation();
   const bookings = useBookingsNeedingAttention();
-  const threads = useLiveList(UNANSWERED_THREADS_QUERY);
+  const threads = useLiveList(createThreadsQuery('unanswered'));
   const checks = useLiveList(createChecksQuery('pending'));
   const groupRequests = useLiveList(
     createRequestsQuery('groupRequests', 'requested'),

@@ -11,9 +11,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/Page';
 import { ListContent } from '../../components/QueryContent';
 import { QueueLink, SplitView } from '../../components/SplitView';
-import { useLiveList } from '../../hooks/useLiveList';
+import { mergeLiveLists, useLiveList } from '../../hooks/useLiveList';
 import { useQueueTimeFormatter } from '../../hooks/useQueueTimeFormatter';
-import { INBOX_QUERY } from './queries';
+import { createThreadsQuery } from './queries';
 import { ThreadView } from './ThreadView';
 
 function ThreadLinks({ threads }: { threads: ChatThread[] }): ReactElement[] {
@@ -52,7 +52,10 @@ function ThreadLinks({ threads }: { threads: ChatThread[] }): ReactElement[] {
 export function ChatPage(): ReactElement {
   const { t } = useTranslation();
   const { userId } = useParams();
-  const inbox = useLiveList(INBOX_QUERY);
+  const inbox = mergeLiveLists([
+    useLiveList(createThreadsQuery('unanswered')),
+    useLiveList(createThreadsQuery('answered')),
+  ]);
 
   return (
     <>
