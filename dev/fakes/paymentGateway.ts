@@ -1,6 +1,6 @@
 import { FUNCTIONS_REGION } from '@corsia/domain';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import {
   TEST_CARDS,

@@ -1,6 +1,6 @@
 import { validate as validateTaxCode } from 'stdnum/lib/cjs/it/codicefiscale';
 import { validate as validateVatNumber } from 'stdnum/lib/cjs/it/iva';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ErrorCode } from '../api/errorCodes';
 import { MAX_NAME_LENGTH, textSchema } from '../text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // The parts of the Merchant API's responses that this provider reads. States stay plain strings,
 // because Revolut adds new ones without changing the API version.
