@@ -7,6 +7,7 @@ import type {
   VehicleClass,
 } from '@corsia/domain';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 export interface RentalCheckoutTrip extends RentalBranches {
   type: 'rental';
@@ -31,15 +32,36 @@ interface CheckoutState {
 
 const initialState: CheckoutState = { trip: null, requestId: '' };
 
+function isSameRental(
+  first: CheckoutTrip | null,
+  second: CheckoutTrip,
+): boolean {
+  return (
+    first?.type === 'rental' &&
+    second.type === 'rental' &&
+    first.vehicle.id === second.vehicle.id &&
+    shallowEqual(first.search, second.search)
+  );
+}
+
 export const checkoutSlice = createSlice({
   name: 'checkout',
   initialState,
   reducers: {
+    /** The same car and dates keep their `requestId`: an earlier Confirm may have booked them without a reply. */
     startCheckout: {
       prepare: (trip: CheckoutTrip) => ({
         payload: { trip, requestId: `checkout-${nanoid()}` },
       }),
-      reducer: (_state, action: PayloadAction<CheckoutState>) => action.payload,
+      reducer: (
+        state,
+        { payload }: PayloadAction<{ trip: CheckoutTrip; requestId: string }>,
+      ) => {
+        if (!isSameRental(state.trip, payload.trip)) {
+          state.requestId = payload.requestId;
+        }
+        state.trip = payload.trip;
+      },
     },
     /** Replaces the trip with the same one at its current price, such as a renewed quote. */
     repriceTrip: (state, action: PayloadAction<CheckoutTrip>) => {

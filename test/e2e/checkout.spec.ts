@@ -2,6 +2,7 @@ import { seedSavedCard } from '../../dev/seed/seedSavedCard';
 import { expect, test } from './support';
 import { enterEmailedCode, requestCode } from './support/accountSteps';
 import { createCheckoutSteps, recordOperations } from './support/checkoutSteps';
+import { fulfillUnavailable, interceptOperation } from './support/interception';
 import { createRentalSteps } from './support/rentalSteps';
 
 test('acceptance 2: a rental with a child seat is confirmed at the total of the results', async ({
@@ -50,6 +51,25 @@ test('a returning customer books in 4 taps and 2 server calls', async ({
 
   await expect(checkout.getConfirmationHeading()).toBeVisible();
   expect(operations).toEqual(['searchRentals', 'submitCheckout']);
+});
+
+test('a booking whose reply is lost is confirmed without a second tap', async ({
+  page,
+  app,
+  customer,
+  t,
+}) => {
+  const checkout = createCheckoutSteps(page, t);
+  await interceptOperation(page, 'submitCheckout', async route => {
+    await route.fetch();
+    await fulfillUnavailable(route);
+  });
+  await app.open(customer);
+
+  await checkout.bookFromHome();
+  await checkout.getConfirmButton().click();
+
+  await expect(checkout.getConfirmationHeading()).toBeVisible();
 });
 
 test('a guest signs in at Book and continues with the same car', async ({

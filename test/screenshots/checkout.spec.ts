@@ -1,5 +1,12 @@
 import { seedSavedCard } from '../../dev/seed/seedSavedCard';
+import { VEHICLES } from '../../dev/seed/catalogue/vehicles';
 import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
+import {
+  fulfillOperation,
+  fulfillRefusal,
+  interceptOperation,
+} from '../e2e/support/interception';
+import { createTransferSteps } from '../e2e/support/transferSteps';
 import { expect, test } from './support';
 
 test('paying with points and a saved card', async ({
@@ -84,4 +91,62 @@ test('a declined card', async ({
   await docs[0].ref.update({ paymentExpiresAt: new Date(0) });
   await expect(page.getByText(t('checkout:expired.title'))).toBeVisible();
   await captureScreen('expired');
+});
+
+test('a rental that changed during checkout', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  const checkout = createCheckoutSteps(page, t);
+  const golf = VEHICLES.find(({ id }) => id === 'volkswagen-golf');
+  let vehicles = [golf];
+  let refusal = { code: 'price_changed', details: { payableCents: 15_600 } };
+  await interceptOperation(page, 'searchRentals', route =>
+    fulfillOperation(route, { vehicles, extras: [] }),
+  );
+  await interceptOperation(page, 'submitCheckout', route =>
+    fulfillRefusal(route, refusal),
+  );
+  await app.open(customer);
+  await checkout.bookFromHome();
+
+  vehicles = [{ ...golf, dailyRateCents: 5_200 }];
+  await checkout.getConfirmButton().click();
+  await expect(checkout.getConfirmButton()).toHaveAccessibleName(/156/);
+  await captureScreen('price-changed');
+
+  vehicles = [];
+  refusal = { code: 'sold_out', details: {} };
+  await checkout.getConfirmButton().click();
+  await expect(page.getByText(t('checkout:errors.sold_out'))).toBeVisible();
+  await captureScreen('sold-out');
+
+  await page.getByRole('button', { name: t('common:actions.back') }).click();
+  await expect(page.getByText(t('rental:unavailable.title'))).toBeVisible();
+  await captureScreen('car-unavailable');
+});
+
+test('a transfer', async ({ page, app, customer, t, captureScreen }) => {
+  const checkout = createCheckoutSteps(page, t);
+  const transfer = createTransferSteps(page, t);
+  await app.open(customer);
+  await transfer.openForm('chauffeur');
+  await transfer.chooseAirportRoute();
+  await transfer.getButton('transfer:form.getQuote').click();
+  await transfer.getContinueButton().click();
+  await expect(checkout.getConfirmButton()).toBeVisible();
+  await captureScreen('transfer');
+
+  await checkout.choosePaymentMethod(t('bookings:paymentMethod.in_person'));
+  await page
+    .getByRole('textbox', { name: t('checkout:driver.note') })
+    .scrollIntoViewIfNeeded();
+  await captureScreen('transfer-in-person');
+
+  await checkout.getConfirmButton().click();
+  await expect(checkout.getConfirmationHeading()).toBeVisible();
+  await captureScreen('transfer-confirmation');
 });

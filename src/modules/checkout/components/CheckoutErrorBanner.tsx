@@ -1,59 +1,66 @@
-import { type ApiError, hasErrorCode } from '@corsia/domain';
+import type { ApiError } from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { CheckoutTrip } from '@/store/checkout.slice';
+import { homeActions } from '@/store/home.slice';
+import { useAppDispatch } from '@/store/hooks';
+import { rentalSearchActions } from '@/store/rentalSearch.slice';
+
+type Recovery = 'otherCars' | 'changeSearch' | 'bookings';
+
+/** The refusals that another Confirm cannot resolve. */
+const RECOVERY_BY_ERROR_CODE: Partial<Record<ApiError['code'], Recovery>> = {
+  sold_out: 'otherCars',
+  pickup_too_soon: 'changeSearch',
+  branch_closed: 'changeSearch',
+  too_many_pending_bookings: 'bookings',
+  quote_already_used: 'bookings',
+};
+
+interface CheckoutErrorBannerProps {
+  trip: CheckoutTrip;
+  error: ApiError;
+}
 
 /** Says why Confirm was refused, with the way forward when trying again cannot help. */
 export function CheckoutErrorBanner({
+  trip,
   error,
-}: {
-  error: ApiError;
-}): ReactElement {
+}: CheckoutErrorBannerProps): ReactElement {
   const { t } = useTranslation('checkout');
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const message = useErrorMessage()(error);
+  const getErrorMessage = useErrorMessage();
+  const recovery = RECOVERY_BY_ERROR_CODE[error.code];
 
-  if (hasErrorCode(error, 'sold_out')) {
-    return (
-      <Banner
-        tone="error"
-        message={message}
-        action={{
-          label: t('recovery.otherCars'),
-          onPress: () =>
-            navigation.navigate('RentalResults', undefined, { pop: true }),
-        }}
-      />
-    );
+  function startRecovery(): void {
+    if (recovery === 'bookings') {
+      navigation.navigate('Tabs', { screen: 'Bookings' }, { pop: true });
+      return;
+    }
+    // A resumed or repeated rental can differ from the search that Home and the results show.
+    if (trip.type === 'rental') {
+      dispatch(rentalSearchActions.submitSearch(trip.search));
+      dispatch(homeActions.setSegment('rent'));
+    }
+    if (recovery === 'otherCars') {
+      navigation.navigate('RentalResults', undefined, { pop: true });
+    } else {
+      navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+    }
   }
-  if (hasErrorCode(error, 'pickup_too_soon', 'branch_closed')) {
-    return (
-      <Banner
-        tone="error"
-        message={message}
-        action={{
-          label: t('recovery.changeSearch'),
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
-        }}
-      />
-    );
-  }
-  if (hasErrorCode(error, 'too_many_pending_bookings', 'quote_already_used')) {
-    return (
-      <Banner
-        tone="error"
-        message={message}
-        action={{
-          label: t('recovery.bookings'),
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Bookings' }, { pop: true }),
-        }}
-      />
-    );
-  }
-  return <Banner tone="error" message={message} />;
+
+  return (
+    <Banner
+      tone="error"
+      message={getErrorMessage(error)}
+      action={
+        recovery && { label: t(`recovery.${recovery}`), onPress: startRecovery }
+      }
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import {
   calculateEarnedPoints,
   driverDetailsSchema,
+  hasErrorCode,
   type SavedCard,
   sumAmounts,
   type User,
@@ -74,12 +75,12 @@ export function CheckoutForm({
 
   const footer = (
     <>
-      {error && <CheckoutErrorBanner error={error} />}
+      {error && <CheckoutErrorBanner trip={trip} error={error} />}
       <ConfirmPaymentButton
         choice={payment.choice}
         payableCents={payableCents}
         busy={isPending}
-        disabled={isQuoteExpired}
+        disabled={isQuoteExpired || hasErrorCode(error, 'sold_out')}
         onConfirm={() => void form.submitForm()}
       />
       <CheckoutTerms

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '@/components';
+import { Button, OfflineBanner } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -24,7 +24,7 @@ export function ConfirmPaymentButton({
   disabled = false,
   onConfirm,
 }: ConfirmPaymentButtonProps): ReactElement {
-  const { t } = useTranslation(['checkout', 'common']);
+  const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
   const isOnline = useIsOnline();
@@ -34,13 +34,7 @@ export function ConfirmPaymentButton({
 
   return (
     <>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message={t('common:offline.title')}
-        />
-      )}
+      <OfflineBanner />
       {needsIdentity ? (
         <Button
           icon="shield-checkmark-outline"

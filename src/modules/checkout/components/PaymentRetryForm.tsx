@@ -1,43 +1,46 @@
 import { type Booking, getPayableCents } from '@corsia/domain';
-import { nanoid } from '@reduxjs/toolkit';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, Screen } from '@/components';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOperation } from '@/hooks/useOperation';
+import { createRequestId } from '@/hooks/useRequestId';
 import { BookingTotalRows } from '@/modules/bookings/components/BookingTotalRows';
 import { PaymentDeadlineBanner } from '@/modules/bookings/components/PaymentDeadlineBanner';
 import { useCacheBooking } from '@/modules/bookings/hooks/useBooking';
 import { useBookingDescription } from '@/modules/bookings/hooks/useBookingDescription';
-import { PaymentPageSheet } from '@/modules/wallet/components/PaymentPageSheet';
 import { useSavedCards } from '@/modules/wallet/hooks/useSavedCards';
 
 import { usePaymentChoice } from '../hooks/usePaymentChoice';
-import { CheckoutErrorBanner } from './CheckoutErrorBanner';
 import { ConfirmPaymentButton } from './ConfirmPaymentButton';
 import { PaymentMethodList } from './PaymentMethodList';
 import { TripSummaryCard } from './TripSummaryCard';
 
-/** A booking in `pending_payment`: its open payment page, or the reason for a decline and another try. */
+interface PaymentRetryFormProps {
+  booking: Booking;
+  onReopenPage: () => void;
+}
+
+/** A booking in `pending_payment`: the state of its latest attempt, and another try. */
 export function PaymentRetryForm({
   booking,
-}: {
-  booking: Booking;
-}): ReactElement {
+  onReopenPage,
+}: PaymentRetryFormProps): ReactElement {
   const { t } = useTranslation('checkout');
   const { formatDateTime } = useFormatters();
+  const getErrorMessage = useErrorMessage();
   const description = useBookingDescription(booking);
   const cacheBooking = useCacheBooking();
   const payment = usePaymentChoice(useSavedCards().data ?? []);
   const retry = useOperation('retryPayment');
-  const [dismissedPageUrl, setDismissedPageUrl] = useState<string | null>(null);
   const { declineReason, paymentPageUrl } = booking;
 
   function retryPayment(): void {
     retry.mutate(
       {
-        requestId: `retry-${nanoid()}`,
+        requestId: createRequestId(),
         bookingId: booking.id,
         payment: payment.choice,
       },
@@ -47,7 +50,9 @@ export function PaymentRetryForm({
 
   const footer = (
     <>
-      {retry.error && <CheckoutErrorBanner error={retry.error} />}
+      {retry.error && (
+        <Banner tone="error" message={getErrorMessage(retry.error)} />
+      )}
       <ConfirmPaymentButton
         choice={payment.choice}
         payableCents={getPayableCents(booking)}
@@ -71,7 +76,7 @@ export function PaymentRetryForm({
           message={t('pending.unfinished')}
           action={{
             label: t('pending.reopen'),
-            onPress: () => setDismissedPageUrl(null),
+            onPress: onReopenPage,
           }}
         />
       )}
@@ -90,10 +95,6 @@ export function PaymentRetryForm({
       <Card>
         <BookingTotalRows price={booking} />
       </Card>
-      <PaymentPageSheet
-        url={paymentPageUrl === dismissedPageUrl ? null : paymentPageUrl}
-        onClose={() => setDismissedPageUrl(paymentPageUrl)}
-      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { HOUR_MS, MIN_LEAD_HOURS } from '@corsia/domain';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Section } from '@/components';
@@ -12,6 +13,7 @@ import {
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { getTripPeriod } from '../checkoutTrip';
+import { useCheckoutBooking } from '../hooks/useCheckoutBooking';
 import { useOpenCheckout } from '../hooks/useStartCheckout';
 import { useTripSummary } from '../hooks/useTripSummary';
 import { TripSummaryCard } from './TripSummaryCard';
@@ -24,6 +26,15 @@ function ResumableTrip({ trip }: { trip: CheckoutTrip }): ReactElement | null {
   const isTooLate = useHasElapsed(
     getTripPeriod(trip).pickupAt - MIN_LEAD_HOURS * HOUR_MS,
   );
+  const isBooked = useCheckoutBooking() !== undefined;
+  const isFocused = useIsFocused();
+
+  // Home stays mounted beneath Checkout, which needs its trip until it has opened the booking.
+  useEffect(() => {
+    if (isBooked && isFocused) {
+      dispatch(checkoutActions.clearCheckout());
+    }
+  }, [dispatch, isBooked, isFocused]);
 
   if (isTooLate) {
     return null;

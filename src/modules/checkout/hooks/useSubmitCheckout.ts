@@ -4,8 +4,8 @@ import {
   hasErrorCode,
   type OperationInput,
 } from '@corsia/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useActiveLanguage } from '@/hooks/useActiveLanguage';
 import { useOperation } from '@/hooks/useOperation';
@@ -17,6 +17,9 @@ import {
   selectCheckoutRequestId,
 } from '@/store/checkout.slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { useCheckoutBooking } from './useCheckoutBooking';
+import { useOpenCheckoutResult } from './useOpenCheckoutResult';
 
 type CheckoutChoices = Omit<
   OperationInput<'submitCheckout'>,
@@ -30,7 +33,7 @@ interface CheckoutSubmission {
 }
 
 export function useSubmitCheckout(trip: CheckoutTrip): CheckoutSubmission {
-  const navigation = useNavigation();
+  const openResult = useOpenCheckoutResult();
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
   const cacheBooking = useCacheBooking();
@@ -38,19 +41,23 @@ export function useSubmitCheckout(trip: CheckoutTrip): CheckoutSubmission {
   const requestId = useAppSelector(selectCheckoutRequestId);
   const checkout = useOperation('submitCheckout');
   const repricing = useOperation('searchRentals');
+  const listedBooking = useCheckoutBooking();
 
-  function openBooking(booking: Booking): void {
+  const finishCheckout = useEffectEvent((booking: Booking) => {
     cacheBooking(booking);
-    const name =
-      booking.status === 'pending_payment' || booking.status === 'cancelled'
-        ? 'BookingPayment'
-        : 'BookingConfirmation';
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Tabs' }, { name, params: { bookingId: booking.id } }],
-    });
+    openResult(booking);
     dispatch(checkoutActions.clearCheckout());
-  }
+  });
+
+  // While Confirm is in flight, the listener reports a booking whose payment is still being authorized.
+  const createdBooking = checkout.isPending
+    ? undefined
+    : (checkout.data ?? listedBooking);
+  useEffect(() => {
+    if (createdBooking) {
+      finishCheckout(createdBooking);
+    }
+  }, [createdBooking]);
 
   function repriceRental(rental: RentalCheckoutTrip): void {
     repricing.mutate(rental.search, {
@@ -70,11 +77,10 @@ export function useSubmitCheckout(trip: CheckoutTrip): CheckoutSubmission {
   }
 
   function refreshOutdatedOffer(error: ApiError): void {
-    if (
-      trip.type === 'rental' &&
-      hasErrorCode(error, 'price_changed', 'sold_out')
-    ) {
+    if (hasErrorCode(error, 'price_changed', 'sold_out')) {
       void queryClient.invalidateQueries({ queryKey: ['rentalAvailability'] });
+    }
+    if (trip.type === 'rental' && hasErrorCode(error, 'price_changed')) {
       repriceRental(trip);
     }
   }
@@ -85,7 +91,7 @@ export function useSubmitCheckout(trip: CheckoutTrip): CheckoutSubmission {
     submitCheckout: choices =>
       checkout.mutate(
         { ...choices, requestId, language },
-        { onSuccess: openBooking, onError: refreshOutdatedOffer },
+        { onError: refreshOutdatedOffer },
       ),
   };
 }

@@ -1,14 +1,16 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@/components';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { BookingContent } from '@/modules/bookings/components/BookingContent';
 import { useBooking } from '@/modules/bookings/hooks/useBooking';
+import { PaymentPageSheet } from '@/modules/wallet/components/PaymentPageSheet';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { CheckoutSkeleton } from '../components/CheckoutSkeleton';
 import { PaymentRetryForm } from '../components/PaymentRetryForm';
+import { useOpenCheckoutResult } from '../hooks/useOpenCheckoutResult';
 
 /** Follows the booking document, which alone says whether the payment succeeded. */
 export function BookingPaymentScreen({
@@ -16,48 +18,59 @@ export function BookingPaymentScreen({
   route,
 }: RootScreenProps<'BookingPayment'>): ReactElement {
   const { t } = useTranslation('checkout');
-  const { bookingId } = route.params;
-  const query = useBooking(bookingId);
+  const openResult = useOpenCheckoutResult();
+  const query = useBooking(route.params.bookingId);
   const booking = query.data;
-  const isExpired = useHasElapsed(booking?.paymentExpiresAt ?? null);
-  const isConfirmed =
-    booking?.isActive === true && booking.status !== 'pending_payment';
+  const [dismissedPageUrl, setDismissedPageUrl] = useState<string | null>(null);
+  const [isSheetPresented, setIsSheetPresented] = useState(false);
+  const hasDeadlinePassed = useHasElapsed(booking?.paymentExpiresAt ?? null);
 
+  const isPending = booking?.status === 'pending_payment';
+  const isExpired = isPending
+    ? hasDeadlinePassed
+    : booking?.cancellationReason === 'payment_expired';
+  const isPayable = isPending && !isExpired;
+  const pageUrl = isPayable ? booking.paymentPageUrl : null;
+
+  // iOS cannot replace a screen that is presenting a modal, so the sheet closes first.
   useEffect(() => {
-    if (isConfirmed) {
-      navigation.reset({
-        index: 1,
-        routes: [
-          { name: 'Tabs' },
-          { name: 'BookingConfirmation', params: { bookingId } },
-        ],
-      });
+    if (booking && !isPending && !isExpired && !isSheetPresented) {
+      openResult(booking);
     }
-  }, [bookingId, isConfirmed, navigation]);
+  }, [booking, isPending, isExpired, isSheetPresented, openResult]);
 
-  if (booking?.status === 'pending_payment' && !isExpired) {
-    return <PaymentRetryForm booking={booking} />;
-  }
+  const expiredState = (
+    <EmptyState
+      icon="time-outline"
+      title={t('expired.title')}
+      message={t('expired.message')}
+      action={{
+        label: t('expired.action'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+      }}
+    />
+  );
 
   return (
-    <Screen title={t('title')}>
-      <BookingContent query={query}>
-        {() =>
-          isConfirmed ? (
-            <CheckoutSkeleton />
-          ) : (
-            <EmptyState
-              icon="time-outline"
-              title={t('expired.title')}
-              message={t('expired.message')}
-              action={{
-                label: t('expired.action'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-              }}
-            />
-          )
-        }
-      </BookingContent>
-    </Screen>
+    <>
+      {isPayable ? (
+        <PaymentRetryForm
+          booking={booking}
+          onReopenPage={() => setDismissedPageUrl(null)}
+        />
+      ) : (
+        <Screen title={t('title')}>
+          <BookingContent query={query}>
+            {() => (isExpired ? expiredState : <CheckoutSkeleton />)}
+          </BookingContent>
+        </Screen>
+      )}
+      <PaymentPageSheet
+        url={pageUrl === dismissedPageUrl ? null : pageUrl}
+        onClose={() => setDismissedPageUrl(pageUrl)}
+        onShow={() => setIsSheetPresented(true)}
+        onHidden={() => setIsSheetPresented(false)}
+      />
+    </>
   );
 }

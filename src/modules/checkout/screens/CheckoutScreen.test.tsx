@@ -1,7 +1,10 @@
-import { ApiError, MINUTE_MS } from '@corsia/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ApiError, MINUTE_MS, parseRomeTime } from '@corsia/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { checkoutActions } from '@/store/checkout.slice';
+import {
+  checkoutActions,
+  selectCheckoutRequestId,
+} from '@/store/checkout.slice';
 
 import { renderApp } from '../../../../test/app/renderApp';
 import { buildRentalBooking } from '../../../../test/factories/booking';
@@ -53,6 +56,7 @@ function renderCheckout({
     user,
     actions: [checkoutActions.startCheckout(trip)],
     snapshots: {
+      subscribeToBranches: [buildBranch()],
       subscribeToSavedCards: cards,
       subscribeToAvailableVouchers: vouchers,
     },
@@ -62,6 +66,15 @@ function renderCheckout({
 
 function refuseWith(code, details) {
   return jest.fn(() => Promise.reject(new ApiError(code, code, details)));
+}
+
+function publishCheckoutBooking(services, store, overrides) {
+  const requestId = selectCheckoutRequestId(store.getState());
+  act(() =>
+    services.publish('subscribeToUpcomingBookings', [
+      buildRentalBooking({ requestId, ...overrides }),
+    ]),
+  );
 }
 
 function getConfirmButton() {
@@ -96,6 +109,43 @@ test('repeats the request id when the first reply is lost', async () => {
   expect(secondInput.requestId).toBe(firstInput.requestId);
 });
 
+test('shows the confirmation when the listener reports the booking after a lost reply', async () => {
+  const { services, store } = await renderCheckout({
+    operations: { submitCheckout: refuseWith('server_unreachable') },
+  });
+  fireEvent.press(getConfirmButton());
+  await screen.findByText(/can't reach Corsia/);
+
+  publishCheckoutBooking(services, store);
+
+  expect(await screen.findByText("You're booked")).toBeOnTheScreen();
+});
+
+test('waits for the reply when the listener reports the booking first', async () => {
+  const submitCheckout = jest.fn(() => new Promise(() => undefined));
+  const { services, store } = await renderCheckout({
+    operations: { submitCheckout },
+  });
+  fireEvent.press(getConfirmButton());
+  await waitFor(() => expect(getConfirmButton()).toBeBusy());
+
+  publishCheckoutBooking(services, store, { status: 'pending_payment' });
+  await screen.findByText('View trip', { includeHiddenElements: true });
+
+  expect(getConfirmButton()).toBeBusy();
+});
+
+test('stops offering to resume a checkout whose booking exists', async () => {
+  const { services, store } = await renderCheckout({ route: undefined });
+  await screen.findByText('Finish your booking');
+
+  publishCheckoutBooking(services, store);
+
+  await waitFor(() =>
+    expect(screen.queryByText('Finish your booking')).toBeNull(),
+  );
+});
+
 test('shows the new total when the rate has changed', async () => {
   await renderCheckout({
     operations: {
@@ -114,15 +164,34 @@ test('shows the new total when the rate has changed', async () => {
   ).toBeOnTheScreen();
 });
 
-test('offers other cars when the car has sold out', async () => {
+test('disables Confirm when the car has sold out', async () => {
   await renderCheckout({
     operations: { submitCheckout: refuseWith('sold_out') },
   });
 
   fireEvent.press(getConfirmButton());
+  await screen.findByText(/has just sold out/);
+
+  expect(getConfirmButton()).toBeDisabled();
+});
+
+test('offers other cars for the dates of the sold-out rental', async () => {
+  const search = buildRentalSearch({
+    pickupAt: parseRomeTime('2027-02-01 10:00'),
+    returnAt: parseRomeTime('2027-02-03 10:00'),
+  });
+  await renderCheckout({
+    trip: { ...RENTAL, search },
+    operations: { submitCheckout: refuseWith('sold_out') },
+  });
+
+  fireEvent.press(getConfirmButton());
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'See other cars' }),
+  );
 
   expect(
-    await screen.findByRole('button', { name: 'See other cars' }),
+    await screen.findByText('1 Feb 10:00 – 3 Feb 10:00 · 2 days'),
   ).toBeOnTheScreen();
 });
 
