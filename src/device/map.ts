@@ -12,6 +12,8 @@ export interface MapMarker {
   accessibilityLabel: string;
   /** Text that is drawn beside the marker. */
   label?: string;
+  /** Drawn in a `branch` marker that stands for several branches. */
+  branchCount?: number;
   isSelected?: boolean;
   onPress?: () => void;
 }

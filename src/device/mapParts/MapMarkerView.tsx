@@ -7,8 +7,13 @@ import { useStyles } from './styles';
 /** A whole number of seconds: react-native-maps truncates the duration to seconds on iOS. */
 export const DRIVER_ANIMATION_MS = 1000;
 
-function MarkerSymbol({ kind, isSelected }: MapMarker): ReactElement {
+function MarkerSymbol({
+  kind,
+  branchCount,
+  isSelected,
+}: MapMarker): ReactElement {
   const styles = useStyles();
+  const branchColor = isSelected ? 'onPrimary' : 'primary';
 
   switch (kind) {
     case 'origin':
@@ -32,11 +37,17 @@ function MarkerSymbol({ kind, isSelected }: MapMarker): ReactElement {
             isSelected ? styles.filledDisc : styles.outlinedDisc,
           ]}
         >
-          <Icon
-            name="key"
-            size={15}
-            color={isSelected ? 'onPrimary' : 'primary'}
-          />
+          {branchCount === undefined ? (
+            <Icon name="key" size={15} color={branchColor} />
+          ) : (
+            <Text
+              variant="bodyStrong"
+              color={branchColor}
+              allowFontScaling={false}
+            >
+              {branchCount}
+            </Text>
+          )}
         </View>
       );
     case 'pin':

@@ -2,11 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, useBottomInset } from '@/components';
+import { Button, Card, Chip, useBottomInset } from '@/components';
+import type { MapMarker } from '@/device/map';
 import { useDevice } from '@/hooks/useDevice';
 import { spacing } from '@/theme';
 
-import type { BranchMatch } from '../utils/searchBranches';
+import {
+  type BranchMatch,
+  type CityGroup,
+  groupByCity,
+} from '../utils/searchBranches';
 import { BranchRow } from './BranchRow';
 
 const BRANCH_CARD_HEIGHT = 170;
@@ -17,7 +22,10 @@ interface BranchMapProps {
   onSelect: (branchId: string) => void;
 }
 
-/** A marker tap previews its branch in a card, whose button selects it. */
+/**
+ * A marker tap previews its branch in a card, whose button selects it. The branches of one city
+ * would overlap on the map of Italy, so they share a marker that zooms to them.
+ */
 export function BranchMap({
   matches,
   selectedBranchId,
@@ -27,16 +35,48 @@ export function BranchMap({
   const { MapView } = useDevice();
   const bottomInset = useBottomInset();
   const [previewedBranchId, setPreviewedBranchId] = useState(selectedBranchId);
+  const [zoomedCity, setZoomedCity] = useState<string | null>(null);
+  const cityGroups = groupByCity(matches);
+  const zoomedGroup = cityGroups.find(({ city }) => city === zoomedCity);
+  const visibleMatches = zoomedGroup?.matches ?? matches;
   const previewedMatch =
-    matches.find(({ branch }) => branch.id === previewedBranchId) ?? matches[0];
-  const markers = matches.map(({ branch }) => ({
-    id: branch.id,
-    kind: 'branch' as const,
-    coordinates: { lat: branch.lat, lng: branch.lng },
-    accessibilityLabel: branch.name,
-    isSelected: branch === previewedMatch?.branch,
-    onPress: () => setPreviewedBranchId(branch.id),
-  }));
+    visibleMatches.find(({ branch }) => branch.id === previewedBranchId) ??
+    visibleMatches[0];
+
+  function createBranchMarker({ branch }: BranchMatch): MapMarker {
+    return {
+      id: branch.id,
+      kind: 'branch',
+      coordinates: { lat: branch.lat, lng: branch.lng },
+      accessibilityLabel: branch.name,
+      isSelected: branch === previewedMatch?.branch,
+      onPress: () => setPreviewedBranchId(branch.id),
+    };
+  }
+
+  function createCityMarker({
+    city,
+    matches: cityMatches,
+  }: CityGroup): MapMarker {
+    const marker = createBranchMarker(cityMatches[0]);
+    const branchCount = cityMatches.length;
+    if (branchCount === 1) {
+      return marker;
+    }
+    return {
+      ...marker,
+      id: city,
+      branchCount,
+      accessibilityLabel: t('branches.cityMarker', { city, branchCount }),
+      isSelected: city === previewedMatch?.branch.city,
+      onPress: () => setZoomedCity(city),
+    };
+  }
+
+  const markers =
+    zoomedGroup || cityGroups.length === 1
+      ? visibleMatches.map(createBranchMarker)
+      : cityGroups.map(createCityMarker);
 
   return (
     <View style={styles.container}>
@@ -50,6 +90,15 @@ export function BranchMap({
         insets={{ top: 0, bottom: BRANCH_CARD_HEIGHT + bottomInset }}
         style={StyleSheet.absoluteFill}
       />
+      {zoomedGroup && cityGroups.length > 1 && (
+        <View style={styles.zoomOut}>
+          <Chip
+            icon="map-outline"
+            label={t('branches.allCities')}
+            onPress={() => setZoomedCity(null)}
+          />
+        </View>
+      )}
       {previewedMatch && (
         <Card
           variant="elevated"
@@ -70,6 +119,7 @@ export function BranchMap({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
+  zoomOut: { position: 'absolute', top: spacing.sm, left: spacing.gutter },
   card: { marginHorizontal: spacing.gutter },
   button: { margin: spacing.lg, marginTop: 0 },
 });

@@ -42,6 +42,7 @@ function SearchSummary({
   search,
   pickupBranch,
   returnBranch,
+  refusal,
 }: ResolvedRentalSearch): ReactElement {
   const { t } = useTranslation('common');
   const { formatPeriod } = useFormatters();
@@ -58,8 +59,8 @@ function SearchSummary({
         {formatBranchRoute(pickupBranch, returnBranch)}
       </Text>
       <Text variant="caption" color="onInverseSecondary" style={styles.period}>
-        {formatPeriod(search.pickupAt, search.returnAt)} ·{' '}
-        {t('days', { count: dayCount })}
+        {formatPeriod(search.pickupAt, search.returnAt)}
+        {!refusal && ` · ${t('days', { count: dayCount })}`}
       </Text>
     </View>
   );

@@ -1,14 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { selectRentalSearchDraft } from '@/store/rentalSearch.slice';
+import {
+  rentalSearchActions,
+  selectRentalSearchDraft,
+} from '@/store/rentalSearch.slice';
 
 import { renderApp } from '../../../../test/app/renderApp';
-import { RENTAL_CATALOGUE } from '../../../../test/app/rentalFixtures';
+import {
+  FIUMICINO,
+  MILAN,
+  RENTAL_CATALOGUE,
+} from '../../../../test/app/rentalFixtures';
+import { buildBranch } from '../../../../test/factories/catalogue';
 import { createFakeDevice } from '../../../../test/fakes/device';
 
 function renderPicker({
   purpose = 'pickup',
   position = { status: 'unavailable' },
+  ...options
 } = {}) {
   const device = createFakeDevice();
   jest
@@ -18,7 +27,16 @@ function renderPicker({
     ...RENTAL_CATALOGUE,
     device,
     route: { name: 'BranchPicker', params: { purpose } },
+    ...options,
   });
+}
+
+async function renderMapWithTwoMilanBranches() {
+  const linate = buildBranch({ id: 'milano-linate', name: 'Milano Linate' });
+  await renderPicker({
+    snapshots: { subscribeToBranches: [MILAN, linate, FIUMICINO] },
+  });
+  fireEvent.press(screen.getByText('Map'));
 }
 
 test('returns to Home with the chosen pickup branch', async () => {
@@ -41,6 +59,35 @@ test('selects a return branch from the map', async () => {
   expect(
     await screen.findByLabelText(/^Return, Roma Fiumicino/),
   ).toBeOnTheScreen();
+});
+
+test('shows the branches of a city after a tap on its shared marker', async () => {
+  await renderMapWithTwoMilanBranches();
+
+  fireEvent.press(await screen.findByLabelText('Milano · 2 branches'));
+
+  expect(screen.getByLabelText('Milano Linate')).toBeOnTheScreen();
+});
+
+test('returns from a city to the map of every city', async () => {
+  await renderMapWithTwoMilanBranches();
+  fireEvent.press(await screen.findByLabelText('Milano · 2 branches'));
+
+  fireEvent.press(screen.getByText('All cities'));
+
+  expect(screen.getByLabelText('Roma Fiumicino')).toBeOnTheScreen();
+});
+
+test('stores a pickup at the return branch as "same branch"', async () => {
+  const { store } = await renderPicker({
+    actions: [
+      rentalSearchActions.updateDraft({ returnBranchId: 'roma-fiumicino' }),
+    ],
+  });
+
+  fireEvent.press(await screen.findByText('Roma Fiumicino'));
+
+  expect(selectRentalSearchDraft(store.getState()).returnBranchId).toBeNull();
 });
 
 test('stores a return to the pickup branch as "same branch"', async () => {

@@ -17,8 +17,11 @@ import {
 import { useBranches } from '@/hooks/useCatalogue';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { RootScreenProps } from '@/navigation/types';
-import { useAppDispatch } from '@/store/hooks';
-import { rentalSearchActions } from '@/store/rentalSearch.slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  rentalSearchActions,
+  selectRentalSearchDraft,
+} from '@/store/rentalSearch.slice';
 import { spacing } from '@/theme';
 
 import { BranchList } from '../components/BranchList';
@@ -39,20 +42,23 @@ export function BranchPickerScreen({
   const dispatch = useAppDispatch();
   const branchesQuery = useBranches();
   const search = useRentalSearch().data?.search;
+  const draft = useAppSelector(selectRentalSearchDraft);
   const position = useCurrentPosition();
   const [searchText, setSearchText] = useState('');
   const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('list');
   const selectedBranchId = search?.[`${purpose}BranchId`];
 
   function selectBranch(branchId: string | null): void {
+    const pickupBranchId =
+      purpose === 'pickup' ? branchId : (search?.pickupBranchId ?? null);
     const returnBranchId =
-      branchId === search?.pickupBranchId ? null : branchId;
+      purpose === 'return' ? branchId : draft.returnBranchId;
     dispatch(
-      rentalSearchActions.updateDraft(
-        purpose === 'pickup'
-          ? { pickupBranchId: branchId }
-          : { returnBranchId },
-      ),
+      rentalSearchActions.updateDraft({
+        pickupBranchId,
+        returnBranchId:
+          returnBranchId === pickupBranchId ? null : returnBranchId,
+      }),
     );
     navigation.goBack();
   }

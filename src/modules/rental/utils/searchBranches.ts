@@ -58,3 +58,22 @@ export function searchBranches(
         first.branch.name.localeCompare(second.branch.name),
     );
 }
+
+export interface CityGroup {
+  city: string;
+  matches: [BranchMatch, ...BranchMatch[]];
+}
+
+export function groupByCity(matches: readonly BranchMatch[]): CityGroup[] {
+  const groups: CityGroup[] = [];
+  for (const match of matches) {
+    const { city } = match.branch;
+    const cityGroup = groups.find(group => group.city === city);
+    if (cityGroup) {
+      cityGroup.matches.push(match);
+    } else {
+      groups.push({ city, matches: [match] });
+    }
+  }
+  return groups;
+}
