@@ -21,7 +21,7 @@ export interface StackRoute<Name> extends LazyRoute<Name> {
 }
 
 /** What a feature module adds to the navigators. */
-export interface ModuleRoutes<ParamList> {
+export interface ModuleRoutes<ParamList = object> {
   tab?: TabRoute;
   screens: StackRoute<keyof ParamList>[];
 }

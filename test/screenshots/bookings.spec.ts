@@ -2,6 +2,7 @@ import {
   createCheckoutSteps,
   getLateRentalOptions,
 } from '../e2e/support/checkoutSteps';
+import { stallListeners } from '../e2e/support/interception';
 import { bookRental, expect, test } from './support';
 
 test('no bookings', async ({ page, app, customer, t, captureScreen }) => {
@@ -17,6 +18,24 @@ test('no bookings', async ({ page, app, customer, t, captureScreen }) => {
     page.getByText(t('bookings:list.empty.any.message')),
   ).toBeVisible();
   await captureScreen('empty');
+});
+
+test('an unreachable server', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  await stallListeners(page);
+  await app.open(customer);
+  await createCheckoutSteps(page, t).openBookingsTab();
+  await captureScreen('loading');
+
+  await expect(
+    page.getByRole('button', { name: t('common:actions.retry') }),
+  ).toBeVisible({ timeout: 20_000 });
+  await captureScreen('error');
 });
 
 test('upcoming rentals', async ({ page, app, customer, t, captureScreen }) => {
@@ -51,4 +70,9 @@ test('upcoming rentals', async ({ page, app, customer, t, captureScreen }) => {
   ).toBeVisible();
   await page.getByText(t('bookings:timeline.title')).scrollIntoViewIfNeeded();
   await captureScreen('cancelled');
+
+  await page.getByRole('button', { name: t('common:actions.back') }).click();
+  await page.getByRole('tab', { name: t('bookings:list.past') }).click();
+  await expect(page.getByText(lateBooking.reference)).toBeVisible();
+  await captureScreen('past');
 });

@@ -2,9 +2,7 @@ import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
 import { HomeScreen } from './screens/HomeScreen';
 
-export type HomeParamList = object;
-
-export const homeRoutes: ModuleRoutes<HomeParamList> = {
+export const homeRoutes: ModuleRoutes = {
   tab: {
     name: 'Home',
     icon: 'home-outline',

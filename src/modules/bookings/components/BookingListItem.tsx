@@ -2,11 +2,11 @@ import { type Booking, getPayableCents } from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Text, VehicleImage } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useBookingDescription } from '../hooks/useBookingDescription';
 import { BookingStatusBadge } from './BookingStatusBadge';
@@ -17,7 +17,6 @@ export const BookingListItem = memo(function BookingListItem({
   booking: Booking;
 }): ReactElement {
   const { t } = useTranslation('bookings');
-  const styles = useStyles();
   const navigation = useNavigation();
   const { formatAmount, formatRelativeDateTime } = useFormatters();
   const { title, subtitle, artwork } = useBookingDescription(booking);
@@ -64,7 +63,7 @@ export const BookingListItem = memo(function BookingListItem({
   );
 });
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   body: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: spacing.md },
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   schedule: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
@@ -78,4 +77,4 @@ const useStyles = createThemedStyles(() => ({
     paddingVertical: spacing.md,
   },
   reference: { flex: 1 },
-}));
+});

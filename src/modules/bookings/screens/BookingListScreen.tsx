@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  PagedList,
   Screen,
   SegmentedControl,
-  StaleDataBanner,
 } from '@/components';
 import { useUserId } from '@/hooks/useUserId';
 import type { TabScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
-import { BookingList } from '../components/BookingList';
+import { BookingListItem } from '../components/BookingListItem';
+import { BookingListSkeleton } from '../components/BookingListSkeleton';
 import { usePastBookings, useUpcomingBookings } from '../hooks/useBookingLists';
 
 const PERIODS = ['upcoming', 'past'] as const;
@@ -56,7 +57,6 @@ export function BookingListScreen({
   return (
     <Screen largeTitle={t('list.title')} scrollable={false} padded={false}>
       <View style={styles.controls}>
-        <StaleDataBanner query={queries[period]} />
         <SegmentedControl
           label={t('list.title')}
           options={PERIODS.map(value => ({ value, label: t(`list.${value}`) }))}
@@ -64,9 +64,11 @@ export function BookingListScreen({
           onChange={setPeriod}
         />
       </View>
-      <BookingList
+      <PagedList
         key={period}
         query={queries[period]}
+        skeleton={<BookingListSkeleton />}
+        renderItem={booking => <BookingListItem booking={booking} />}
         emptyState={
           <EmptyState
             illustrationKey="city-car-mint"
@@ -82,9 +84,8 @@ export function BookingListScreen({
 
 const styles = StyleSheet.create({
   controls: {
-    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.xs,
   },
 });
