@@ -16,6 +16,13 @@ const SECTIONS = Object.values(
   }),
 ).toSorted((first, second) => first.order - second.order);
 
+/** The inbox ends the first column, so that a new email moves no control. */
+const SECOND_COLUMN_ORDER = 30;
+const COLUMNS = [
+  SECTIONS.filter(({ order }) => order < SECOND_COLUMN_ORDER),
+  SECTIONS.filter(({ order }) => order >= SECOND_COLUMN_ORDER),
+];
+
 export function PreviewPage(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [controls, setControls] = useState<PreviewControls>();
@@ -58,11 +65,15 @@ export function PreviewPage(): ReactElement {
         {controls ? (
           <PreviewContext value={{ controls, restartApp }}>
             <div className="sections">
-              {SECTIONS.map(({ title, Content }) => (
-                <section key={title} aria-label={title}>
-                  <h2>{title}</h2>
-                  <Content />
-                </section>
+              {COLUMNS.map((sections, columnIndex) => (
+                <div key={columnIndex}>
+                  {sections.map(({ title, Content }) => (
+                    <section key={title} aria-label={title}>
+                      <h2>{title}</h2>
+                      <Content />
+                    </section>
+                  ))}
+                </div>
               ))}
             </div>
           </PreviewContext>

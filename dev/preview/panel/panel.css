@@ -76,8 +76,7 @@ code {
     width: 390px;
     height: 100%;
     border: 0;
-    border-radius: 46px;
-    background: var(--surface);
+    clip-path: inset(0 round 46px);
   }
 }
 
@@ -104,7 +103,8 @@ code {
 }
 
 .sections {
-  columns: 300px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
   column-gap: 12px;
 
   section {
@@ -116,7 +116,6 @@ code {
     border: 1px solid var(--border);
     border-radius: 20px;
     background: var(--surface);
-    break-inside: avoid;
   }
 }
 
@@ -131,6 +130,10 @@ code {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
+}
+
+div > .row + .actions {
+  margin-top: 8px;
 }
 
 .hint {
@@ -259,7 +262,7 @@ input[role='switch'] {
 
     iframe {
       width: 100%;
-      border-radius: 0;
+      clip-path: none;
     }
   }
   .panel {

@@ -67,6 +67,6 @@ function Inbox(): ReactElement {
 
 export const section: PanelSection = {
   title: 'Inbox',
-  order: 15,
+  order: 25,
   Content: Inbox,
 };
