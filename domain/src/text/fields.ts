@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_ADDRESS_LENGTH = 200;

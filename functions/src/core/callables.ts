@@ -13,7 +13,7 @@ import {
   type FunctionsErrorCode,
   HttpsError,
 } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { runRecordedAction } from './agentActions';
 import { authorizeAgent, authorizeCustomer } from './authorization';
