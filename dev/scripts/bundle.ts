@@ -1,41 +1,25 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import {
+  bundlePhoneApp,
+  compileBytecode,
+  PHONE_PLATFORMS,
+} from '../stack/phoneBundle';
 import { runCommand, runScript } from '../stack/processes';
 import { assertNoDevelopmentSources } from '../stack/releaseSources';
 
-const HERMES_BINARY_DIRECTORY =
-  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-const HERMES_COMPILER_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_BINARY_DIRECTORY}/hermesc`;
 const CONSOLE_ASSETS_DIRECTORY = 'build/console/assets';
 
-async function bundlePhoneApp(platform: 'ios' | 'android'): Promise<void> {
-  const bundlePath = `build/${platform}.bundle`;
-  const bytecodePath = `build/${platform}.hbc`;
+async function bundlePhoneApps(): Promise<void> {
+  for (const platform of PHONE_PLATFORMS) {
+    const outputPrefix = `build/${platform}`;
+    const bundlePath = await bundlePhoneApp(platform, 'index.js', outputPrefix);
+    assertNoDevelopmentSources(`${bundlePath}.map`);
 
-  await runCommand('react-native', [
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    // As in the native release builds, which leave optimisation to Hermes.
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=build/${platform}-assets`,
-  ]);
-  assertNoDevelopmentSources(`${bundlePath}.map`);
-
-  await runCommand(HERMES_COMPILER_PATH, [
-    '-emit-binary',
-    '-O',
-    '-w',
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
-  console.log(
-    `${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`,
-  );
+    const bytecodePath = `${outputPrefix}.hbc`;
+    const sizeMb = await compileBytecode(bundlePath, bytecodePath);
+    console.log(`${bytecodePath}: ${sizeMb.toFixed(2)} MB`);
+  }
 }
 
 /** Autolinking and codegen are the steps of a native build that need no SDK. */
@@ -67,8 +51,7 @@ async function bundleConsole(): Promise<void> {
 
 void runScript(async () => {
   mkdirSync('build', { recursive: true });
-  await bundlePhoneApp('ios');
-  await bundlePhoneApp('android');
+  await bundlePhoneApps();
   await linkNativeModules();
   await bundleFunctions();
   await bundleConsole();

@@ -43,10 +43,12 @@ export async function startBackend(
 }
 
 /** A seeded backend with its own Functions build. Its scheduled jobs run only on request. */
-export async function startTestBackend(): Promise<void> {
+export async function startTestBackend(
+  sourceDirectory = DEV_FUNCTIONS_DIRECTORY,
+): Promise<void> {
   await build(
     createFunctionsBuildOptions(
-      DEV_FUNCTIONS_DIRECTORY,
+      sourceDirectory,
       join(STACK_DIRECTORY, DEV_FUNCTIONS_DIRECTORY),
     ),
   );

@@ -23,7 +23,7 @@ export const EMULATOR_LOG_PATH = `${STACK_DIRECTORY}/emulators.log`;
 const { ui, singleProjectMode, ...emulatorAddresses } =
   firebaseConfig.emulators;
 
-const EMULATOR_PORTS = Object.fromEntries(
+export const EMULATOR_PORTS = Object.fromEntries(
   Object.entries(emulatorAddresses).map(([name, { port }]) => [
     name,
     port + PORT_OFFSET,

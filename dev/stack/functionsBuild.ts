@@ -14,7 +14,10 @@ export function createFunctionsBuildOptions(
     format: 'cjs',
     target: 'node20',
     external: Object.keys(functionsPackage.dependencies),
-    loader: { '.ttf': 'binary' },
+    // JSON stays in files of its own, so that the address data is parsed only where it is used.
+    loader: { '.json': 'copy', '.ttf': 'binary' },
+    // Node's import() refuses JSON without an attribute, and require() does not.
+    supported: { 'dynamic-import': false },
     sourcemap: true,
     logLevel: 'warning',
   };
