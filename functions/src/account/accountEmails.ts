@@ -1,10 +1,10 @@
 import {
   EMAIL_CODE_VALIDITY_MINUTES,
   type Language,
+  type Seller,
   type User,
 } from '@corsia/domain';
 
-import type { Seller } from '@corsia/domain';
 import { composeEmail } from '../notifications/composeEmail';
 import type { Email } from '../providers/mailer';
 

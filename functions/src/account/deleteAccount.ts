@@ -4,6 +4,7 @@ import { logger } from 'firebase-functions';
 import type { CustomerContext } from '../core/context';
 import { requireData } from '../core/database';
 import { describeError } from '../core/describeError';
+import { queueCustomerInvoices } from '../documents/invoices/invoiceSettlements';
 import { advanceDeletion } from './deletion/advanceDeletion';
 import { findDeletionBlocker } from './deletion/findDeletionBlocker';
 
@@ -11,6 +12,9 @@ import { findDeletionBlocker } from './deletion/findDeletionBlocker';
 export async function deleteAccount(context: CustomerContext): Promise<null> {
   const { clock, database } = context;
   const userReference = database.getReference('users', context.user.id);
+
+  // An invoice copies the buyer's details from the user document, so it is stored while that exists.
+  await queueCustomerInvoices(context, context.user.id);
 
   const deletion = await database.runTransaction(async transaction => {
     const { id, providerCustomerId } = requireData(

@@ -1,4 +1,9 @@
-import type { ChatMessage, ChatThread, User } from '@corsia/domain';
+import {
+  type ChatMessage,
+  type ChatThread,
+  formatFullName,
+  type User,
+} from '@corsia/domain';
 
 const MAX_PREVIEW_LENGTH = 120;
 
@@ -26,7 +31,7 @@ export function addMessageToThread(
     ...(previous ?? EMPTY_SUMMARY),
     id: user.id,
     userId: user.id,
-    customerName: `${user.firstName} ${user.lastName}`.trim(),
+    customerName: formatFullName(user),
     customerEmail: user.email,
   };
   thread[UNREAD_COUNT_FIELDS[message.author]] += 1;

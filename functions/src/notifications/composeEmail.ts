@@ -1,7 +1,6 @@
-import type { Language } from '@corsia/domain';
+import type { Language, Seller } from '@corsia/domain';
 import escapeHtml from 'escape-html';
 
-import type { Seller } from '@corsia/domain';
 import type { Email } from '../providers/mailer';
 
 /** Every field is plain text. */

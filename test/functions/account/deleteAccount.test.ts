@@ -2,7 +2,8 @@ import { parseRomeTime } from '@corsia/domain';
 import { logger } from 'firebase-functions';
 
 import { listDeletionPolicies } from '../../../functions/src/account/deletion/deletionPolicies';
-import { buildRentalBooking } from '../../factories/booking';
+import { buildRentalBooking, buildSettlement } from '../../factories/booking';
+import { buildBusinessDetails } from '../../factories/documents';
 import { saveTestCard } from '../../fakes/payments/saveTestCard';
 import { setUpTestBackend } from '../support/testBackend';
 import {
@@ -56,8 +57,8 @@ async function saveDocumentInEveryDeletedCollection(userId) {
   }
 }
 
-function saveFile(id) {
-  return backend.saveDocument('files', { id, userId: USER_ID });
+function saveFile(id, purpose = 'chat_photo') {
+  return backend.saveDocument('files', { id, userId: USER_ID, purpose });
 }
 
 async function saveTrip(status) {
@@ -71,7 +72,7 @@ async function saveTrip(status) {
     bookingId: status,
     fileId: `${status}-contract`,
   });
-  await saveFile(`${status}-contract`);
+  await saveFile(`${status}-contract`, 'contract');
 }
 
 async function saveInvoice(bookingId) {
@@ -82,7 +83,10 @@ async function saveInvoice(bookingId) {
     pdfFileId: 'invoice-pdf',
     xmlFileId: 'invoice-xml',
   });
-  await Promise.all([saveFile('invoice-pdf'), saveFile('invoice-xml')]);
+  await Promise.all([
+    saveFile('invoice-pdf', 'invoice'),
+    saveFile('invoice-xml', 'invoice'),
+  ]);
 }
 
 beforeEach(() => saveCustomerWithLogin(backend));
@@ -95,7 +99,7 @@ test('leaves nothing of a customer without trips', async () => {
     inviterId: USER_ID,
     inviteeId: 'friend',
   });
-  await saveFile('identity-photo');
+  await saveFile('identity-photo', 'identity_photo');
 
   await deleteAccount();
 
@@ -122,6 +126,118 @@ test('keeps only the invoices, and the booking and contract of a trip that took 
     'files/invoice-xml',
     'invoices/invoice-1',
   ]);
+});
+
+test.each([
+  ['identityChecks', 'checkId'],
+  ['groupRequests', 'groupRequestId'],
+  ['subscriptionRequests', 'subscriptionRequestId'],
+  ['bookings', 'bookingId'],
+])(
+  "erases the agents' actions on erased %s",
+  async (collectionName, targetField) => {
+    await backend.saveDocument(collectionName, {
+      id: 'target-1',
+      userId: USER_ID,
+      settlements: [],
+    });
+    await backend.saveDocument('agentActions', {
+      id: 'action-1',
+      targetIds: { [targetField]: 'target-1' },
+    });
+
+    await deleteAccount();
+
+    expect(await backend.listAll('agentActions')).toEqual([]);
+  },
+);
+
+test("keeps the agents' actions on a trip that took place", async () => {
+  await saveTrip('completed');
+  await backend.saveDocument('agentActions', {
+    id: 'action-1',
+    targetIds: { bookingId: 'completed' },
+  });
+
+  await deleteAccount();
+
+  expect(await backend.listAll('agentActions')).toHaveLength(1);
+});
+
+test("removes the customer's id from an invitee's profile and booking", async () => {
+  await backend.saveDocument('users', { id: 'friend', referredBy: USER_ID });
+  await backend.saveDocument('bookings', {
+    id: 'booking-2',
+    userId: 'friend',
+    discountCode: { kind: 'referral', inviterId: USER_ID },
+  });
+
+  await deleteAccount();
+
+  expect(await listCustomerDocuments()).toEqual([]);
+});
+
+describe('a cancellation fee that has no invoice yet', () => {
+  beforeEach(() =>
+    backend.saveDocument(
+      'bookings',
+      buildRentalBooking({
+        status: 'cancelled',
+        settlements: [
+          buildSettlement({
+            amountCents: 7_200,
+            items: [{ reason: 'cancellation_fee', amountCents: 7_200 }],
+          }),
+        ],
+      }),
+    ),
+  );
+
+  test("is invoiced to the customer's company", async () => {
+    await backend.context.database
+      .getReference('users', USER_ID)
+      .update({ invoiceDetails: buildBusinessDetails() });
+
+    await deleteAccount();
+    await backend.runJob('issueQueuedInvoices');
+
+    expect(await backend.listAll('invoices')).toMatchObject([
+      {
+        status: 'issued',
+        totalCents: 7_200,
+        buyer: { companyName: 'Rossi & Figli S.r.l.' },
+      },
+    ]);
+  });
+
+  test('is invoiced when it settled after the user document was deleted', async () => {
+    await backend.context.database.getReference('users', USER_ID).delete();
+    await backend.saveDocument('accountDeletions', {
+      id: USER_ID,
+      stage: 'erasing',
+      providerCustomerId: null,
+      dueAt: backend.context.clock.getNowMs(),
+    });
+
+    await backend.runJob('eraseAccountData');
+
+    expect(await backend.listAll('invoices')).toMatchObject([
+      { totalCents: 7_200 },
+    ]);
+  });
+});
+
+test('keeps the PDF of an invoice that is still being issued', async () => {
+  await backend.saveDocument('invoices', {
+    id: 'invoice-1',
+    userId: USER_ID,
+    pdfFileId: null,
+  });
+  await saveFile('invoice-pdf', 'invoice');
+
+  await deleteAccount();
+
+  expect(await listCustomerDocuments()).toContain('files/invoice-pdf');
 });
 
 test('leaves the documents of other customers', async () => {
@@ -200,7 +316,7 @@ describe.each([
 
 describe('an interrupted deletion', () => {
   beforeEach(async () => {
-    await saveFile('identity-photo');
+    await saveFile('identity-photo', 'identity_photo');
     jest.spyOn(logger, 'error').mockReturnValue();
     jest
       .spyOn(backend.context.auth, 'deleteUsers')

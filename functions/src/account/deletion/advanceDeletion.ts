@@ -5,10 +5,13 @@ import {
 } from '@corsia/domain';
 
 import type { ServerContext } from '../../core/context';
-import { type Database, deleteDocuments } from '../../core/database';
+import type { Database } from '../../core/database';
 import { processEachDocument } from '../../core/processEach';
+import { queueCustomerInvoices } from '../../documents/invoices/invoiceSettlements';
 import { deleteLogin } from '../logins';
+import { anonymizeInviter } from './anonymizeInviter';
 import { listDeletionPolicies } from './deletionPolicies';
+import { eraseDocument, eraseOwnedDocuments } from './eraseDocuments';
 import { eraseTripRecords } from './eraseTripRecords';
 
 const MONTHS_PER_YEAR = 12;
@@ -19,14 +22,10 @@ async function eraseCustomerDocuments(
 ): Promise<void> {
   for (const [collectionName, policy] of listDeletionPolicies()) {
     if (policy.action === 'delete_by_id') {
-      await database.getReference(collectionName, userId).delete();
+      await eraseDocument(database, collectionName, userId);
     } else if (policy.action === 'delete') {
       for (const ownerField of policy.ownerFields) {
-        await deleteDocuments(
-          database
-            .getCollection(collectionName)
-            .where(ownerField, '==', userId),
-        );
+        await eraseOwnedDocuments(database, collectionName, ownerField, userId);
       }
     }
   }
@@ -38,18 +37,17 @@ async function eraseRetainedRecords(
 ): Promise<void> {
   for (const [collectionName, policy] of listDeletionPolicies()) {
     if (policy.action === 'retain_records') {
-      await deleteDocuments(
-        database.getCollection(collectionName).where('userId', '==', userId),
-      );
+      await eraseOwnedDocuments(database, collectionName, 'userId', userId);
     }
   }
 }
 
 /** Every step can be repeated, and the deletion's document changes last, so an interruption loses nothing. */
 export async function advanceDeletion(
-  { auth, clock, database, paymentProvider }: ServerContext,
+  context: ServerContext,
   deletion: AccountDeletion,
 ): Promise<void> {
+  const { auth, clock, database, paymentProvider } = context;
   const userId = deletion.id;
   const reference = database.getReference('accountDeletions', userId);
 
@@ -61,6 +59,9 @@ export async function advanceDeletion(
 
   await deleteLogin(auth, userId);
   await eraseCustomerDocuments(database, userId);
+  await anonymizeInviter(database, userId);
+  // A fee that settled while `deleteAccount` ran has no invoice yet, and its booking is about to be erased.
+  await queueCustomerInvoices(context, userId);
   const hasRetainedRecords = await eraseTripRecords(database, userId);
   if (deletion.providerCustomerId) {
     await paymentProvider.deleteCustomer(deletion.providerCustomerId);

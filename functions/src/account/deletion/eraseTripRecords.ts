@@ -1,4 +1,5 @@
 import { type Database, listDocuments } from '../../core/database';
+import { eraseDocument } from './eraseDocuments';
 
 /**
  * Keeps every invoice, and the booking and contract of each trip that took place, with their files.
@@ -15,35 +16,38 @@ export async function eraseTripRecords(
     database.getCollection('contracts').where('userId', '==', userId),
   );
   const invoices = await listDocuments(
-    database.getCollection('invoices').where('userId', '==', userId),
+    database.getCollection('invoices').where('userId', '==', userId).limit(1),
   );
-  const files = database.getCollection('files').where('userId', '==', userId);
+  const files = await database
+    .getCollection('files')
+    .where('userId', '==', userId)
+    .select('purpose')
+    .get();
 
   const keptBookingIds = new Set(
     bookings
       .filter(booking => booking.status === 'completed')
       .map(booking => booking.id),
   );
-  const keptContracts = contracts.filter(contract =>
-    keptBookingIds.has(contract.bookingId),
+  const keptContractFileIds = new Set(
+    contracts
+      .filter(contract => keptBookingIds.has(contract.bookingId))
+      .map(contract => contract.fileId),
   );
-  const keptFileIds = new Set([
-    ...keptContracts.map(contract => contract.fileId),
-    ...invoices.flatMap(invoice => [invoice.pdfFileId, invoice.xmlFileId]),
-  ]);
 
-  const references = [
-    ...(await files.select().get()).docs
-      .filter(file => !keptFileIds.has(file.id))
-      .map(file => file.ref),
+  await Promise.all([
+    // An invoice's files are kept by purpose, because one that is being issued does not name them yet.
+    ...files.docs
+      .filter(file => file.get('purpose') !== 'invoice')
+      .filter(file => !keptContractFileIds.has(file.id))
+      .map(file => eraseDocument(database, 'files', file.id)),
     ...contracts
       .filter(contract => !keptBookingIds.has(contract.bookingId))
-      .map(contract => database.getReference('contracts', contract.id)),
+      .map(contract => eraseDocument(database, 'contracts', contract.id)),
     ...bookings
       .filter(booking => !keptBookingIds.has(booking.id))
-      .map(booking => database.getReference('bookings', booking.id)),
-  ];
-  await Promise.all(references.map(reference => reference.delete()));
+      .map(booking => eraseDocument(database, 'bookings', booking.id)),
+  ]);
 
   return keptBookingIds.size > 0 || invoices.length > 0;
 }

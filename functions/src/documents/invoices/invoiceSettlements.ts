@@ -1,6 +1,7 @@
 import type { Invoice } from '@corsia/domain';
 
 import type { ServerContext } from '../../core/context';
+import { listDocuments } from '../../core/database';
 import type { BookingListener } from '../../core/feature';
 import { buildInvoice, getInvoiceId } from './buildInvoice';
 import { issueInvoices } from './issueInvoices';
@@ -55,6 +56,28 @@ function queueInvoices(
     }
     return invoices;
   });
+}
+
+/** Does at once what `invoiceSettlements` may not have done yet. The `issueQueuedInvoices` job issues them. */
+export async function queueCustomerInvoices(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  const { database } = context;
+  const bookings = await listDocuments(
+    database.getCollection('bookings').where('userId', '==', userId),
+  );
+  const invoices = await listDocuments(
+    database.getCollection('invoices').where('userId', '==', userId),
+  );
+  for (const { id, settlements } of bookings) {
+    const bookingInvoices = invoices.filter(
+      ({ bookingId }) => bookingId === id,
+    );
+    if (bookingInvoices.length < settlements.length) {
+      await queueInvoices(context, id);
+    }
+  }
 }
 
 export const invoiceSettlements: BookingListener = async (
