@@ -75,9 +75,10 @@ export function usePagedLiveQuery<Item>({
       allPages.refetch();
     },
     hasMore,
+    // A listener with a new limit reads its items again. Doubling keeps the total of reads linear.
     loadMore: () => {
       if (hasMore) {
-        setMaxCount(loadedCount + pageSize);
+        setMaxCount(loadedCount * 2);
       }
     },
   };

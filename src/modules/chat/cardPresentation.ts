@@ -26,6 +26,11 @@ export const CARD_ICONS: Record<ChatCard['kind'], IconName> = {
   subscription_quote: 'pricetag-outline',
 };
 
+/** The server can be newer than the installed app, and send a kind that this release lacks. */
+export function isSupportedCard(card: ChatCard): boolean {
+  return card.kind in CARD_ICONS;
+}
+
 type Destination = {
   [Name in keyof RootParamList]: [screen: Name, params: RootParamList[Name]];
 }[keyof RootParamList];
@@ -35,7 +40,7 @@ export interface CardAction {
     | 'viewBooking'
     | 'viewInvoice'
     | 'viewCreditNote'
-    | 'addBillingDetails'
+    | 'addInvoiceDetails'
     | 'viewIdentity'
     | 'retryIdentity'
     | 'viewQuote';
@@ -56,7 +61,7 @@ export function getCardAction(card: ChatCard): CardAction {
       };
     case 'invoice_details_needed':
       return {
-        labelKey: 'addBillingDetails',
+        labelKey: 'addInvoiceDetails',
         destination: ['InvoiceDetails', undefined],
       };
     case 'identity_verified':

@@ -76,7 +76,7 @@ export function describeInEnglish(card: ChatCard): CardText {
     case 'invoice_details_needed':
       return {
         title: 'Your receipt is ready',
-        body: 'Add your billing details and we’ll issue your invoice.',
+        body: 'Add your invoice details and we’ll issue the invoice.',
       };
     case 'driver_assigned':
       return {

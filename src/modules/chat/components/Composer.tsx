@@ -54,7 +54,7 @@ function ProblemBanner({
   );
 }
 
-/** Owns the draft, so that a keystroke re-renders nothing outside it. */
+/** The only reader of the draft, so that a keystroke re-renders nothing outside it. */
 export function Composer({
   messageQueue,
   booking,

@@ -8,13 +8,26 @@ import { Button, Card, IconTile, Text } from '@/components';
 import { useActiveLanguage } from '@/hooks/useActiveLanguage';
 import { spacing } from '@/theme';
 
-import { CARD_ICONS, getCardAction } from '../cardPresentation';
+import {
+  CARD_ICONS,
+  getCardAction,
+  isSupportedCard,
+} from '../cardPresentation';
 import { BUBBLE_TAIL_RADIUS } from './MessageBubble';
 
 export function NotificationCard({ card }: { card: ChatCard }): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const { title, body } = describeChatCard(card, useActiveLanguage());
+  const language = useActiveLanguage();
+
+  if (!isSupportedCard(card)) {
+    return (
+      <Card style={styles.card}>
+        <Text color="textSecondary">{t('unsupportedCard')}</Text>
+      </Card>
+    );
+  }
+  const { title, body } = describeChatCard(card, language);
   const { labelKey, destination } = getCardAction(card);
 
   return (

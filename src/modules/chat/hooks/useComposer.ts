@@ -3,6 +3,8 @@ import { useState } from 'react';
 
 import type { Photo } from '@/device';
 import { useDevice } from '@/hooks/useDevice';
+import { chatDraftActions, selectChatDraftText } from '@/store/chatDraft.slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import {
   MAX_QUEUED_MESSAGE_COUNT,
@@ -36,7 +38,8 @@ export function useComposer({
   onEnqueued,
 }: ComposerOptions): Composer {
   const { photoPicker } = useDevice();
-  const [text, setText] = useState('');
+  const dispatch = useAppDispatch();
+  const text = useAppSelector(selectChatDraftText);
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [problem, setProblem] = useState<ComposerProblem | null>(null);
   const body = messageBodySchema.safeParse(text).data;
@@ -59,7 +62,7 @@ export function useComposer({
       return;
     }
     // Cleared before the write, so that a second tap cannot send the draft again.
-    setText('');
+    dispatch(chatDraftActions.setText(''));
     setPhoto(null);
     setProblem(null);
     try {
@@ -70,7 +73,7 @@ export function useComposer({
       });
       onEnqueued();
     } catch {
-      setText(newerText => text + newerText);
+      dispatch(chatDraftActions.prependText(text));
       setPhoto(photo);
       setProblem('notStored');
     }
@@ -82,7 +85,7 @@ export function useComposer({
     problem: body === undefined ? 'tooLong' : problem,
     canSend: body !== undefined && (body !== '' || photo !== null),
     changeText: nextText => {
-      setText(nextText);
+      dispatch(chatDraftActions.setText(nextText));
       setProblem(null);
     },
     pickPhoto,

@@ -28,6 +28,8 @@ const typeText = text =>
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 const pressButton = name =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const scrollToOldestMessage = () =>
+  act(async () => fireEvent(screen.getByLabelText('Messages'), 'endReached'));
 
 test('asks a guest to sign in', async () => {
   await renderApp({ tab: 'Chat' });
@@ -50,14 +52,35 @@ test('listens to one page of the thread', async () => {
 test('listens to a second page once the customer scrolls to the oldest message', async () => {
   const { services } = await renderChat({ messages: buildMessages(30) });
 
-  await act(async () =>
-    fireEvent(screen.getByLabelText('Messages'), 'endReached'),
-  );
+  await scrollToOldestMessage();
 
   expect(services.chat.subscribeToMessages).toHaveBeenCalledWith(
     'customer-1',
     60,
   );
+});
+
+test('doubles the limit with each scroll, so that a long thread costs linear reads', async () => {
+  const { services } = await renderChat({ messages: buildMessages(30) });
+  await scrollToOldestMessage();
+  act(() => services.publish('subscribeToMessages', buildMessages(60)));
+
+  await scrollToOldestMessage();
+
+  expect(services.chat.subscribeToMessages).toHaveBeenCalledWith(
+    'customer-1',
+    120,
+  );
+});
+
+test('restores unsent text after a restart', async () => {
+  const { device } = await renderChat();
+  await act(async () => typeText('Where is the'));
+  screen.unmount();
+
+  await renderChat({ device });
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Where is the');
 });
 
 test('a keystroke re-renders no message', async () => {
@@ -139,6 +162,79 @@ describe('a refused message', () => {
     await pressButton('Delete');
 
     expect(screen.queryByText('Hello')).toBeNull();
+  });
+});
+
+describe('a card', () => {
+  const renderCard = card =>
+    renderChat({ messages: [buildMessage({ author: 'agent', card })] });
+  const invoiceFields = {
+    bookingId: 'booking-1',
+    reference: 'K7M2QX',
+    invoiceId: 'invoice-1',
+    number: '2027/000001',
+    amountCents: 14_400,
+  };
+
+  test.each([
+    ['invoice_issued', 'View invoice'],
+    ['credit_note_issued', 'View credit note'],
+  ])('of kind %s opens its document', async (kind, buttonName) => {
+    const { services } = await renderCard({ ...invoiceFields, kind });
+
+    await pressButton(buttonName);
+
+    expect(services.documents.subscribeToInvoice).toHaveBeenCalledWith(
+      'invoice-1',
+    );
+  });
+
+  test.each([
+    [
+      'Add invoice details',
+      'Invoice details',
+      { ...invoiceFields, kind: 'invoice_details_needed' },
+    ],
+    [
+      'View status',
+      'Identity',
+      { kind: 'identity_verified', licenceVerified: true },
+    ],
+    ['Try again', 'Identity', { kind: 'identity_rejected', reason: 'Blurred' }],
+    [
+      'View quote',
+      'Your quote',
+      {
+        kind: 'group_quote',
+        quoteId: 'quote-1',
+        totalCents: 90_000,
+        expiresAt: NOW_MS,
+      },
+    ],
+    [
+      'View quote',
+      'Your requests',
+      {
+        kind: 'subscription_quote',
+        subscriptionRequestId: 'request-1',
+        monthlyFeeCents: 58_900,
+        months: 12,
+      },
+    ],
+  ])('with "%s" opens "%s"', async (buttonName, screenTitle, card) => {
+    await renderCard(card);
+
+    await pressButton(buttonName);
+
+    expect(
+      await screen.findByRole('heading', { name: screenTitle }),
+    ).toBeOnTheScreen();
+  });
+
+  test('of a kind from a later release asks for an update', async () => {
+    await renderCard({ kind: 'car_ready' });
+
+    expect(screen.getByText(/Update Corsia/)).toBeOnTheScreen();
   });
 });
 
