@@ -12,16 +12,14 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
-/** Digits that are typed or pasted after a complete code start a new one. */
+/** A pasted code replaces the previous digits, and so does a digit typed after a complete code. */
 function extractCode(text: string, previousCode: string): string {
   const digits = text.replace(/\D/g, '');
-  const isAfterCompleteCode =
-    previousCode.length === EMAIL_CODE_LENGTH &&
-    digits.length > EMAIL_CODE_LENGTH;
-  return (isAfterCompleteCode ? digits.slice(EMAIL_CODE_LENGTH) : digits).slice(
-    0,
-    EMAIL_CODE_LENGTH,
-  );
+  const newDigits =
+    digits.length > EMAIL_CODE_LENGTH
+      ? digits.slice(previousCode.length)
+      : digits;
+  return newDigits.slice(0, EMAIL_CODE_LENGTH);
 }
 
 /** One invisible input lies over the cells, so that autofill, paste and screen readers see a single field. */

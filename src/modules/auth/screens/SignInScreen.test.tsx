@@ -89,6 +89,19 @@ describe('the email step', () => {
 });
 
 describe('the code step', () => {
+  test('a pasted code replaces the digits that were already typed', async () => {
+    const { services } = await renderSignIn();
+    submitEmail('giulia@example.com');
+    await enterCode('98');
+
+    await enterCode('98012 345');
+    await waitFor(() =>
+      expect(services.auth.signInWithToken).toHaveBeenCalled(),
+    );
+
+    expect(screen.getByDisplayValue('012345')).toBeOnTheScreen();
+  });
+
   test('submits a pasted code without its space', async () => {
     const verifySignInCode = jest.fn(() => ({ customToken: 'token-1' }));
     const { services } = await renderSignIn({
