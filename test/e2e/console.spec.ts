@@ -185,3 +185,20 @@ test('Escape asks before it discards what was typed', async ({
     'Verona Porta Nuova',
   );
 });
+
+test('an agent changes the units of a branch', async ({ consolePage }) => {
+  const steps = createConsoleSteps(consolePage);
+  await steps.signIn();
+  await steps.followLinks('Catalogue', 'Units', 'Catania Fontanarossa');
+  await steps.getPanel('Catania Fontanarossa').waitFor();
+
+  await steps.runAction('Fiat Panda', { Units: '7' });
+
+  await expect(consolePage.getByText('Catalogue updated')).toBeVisible();
+  await expect(
+    consolePage
+      .getByRole('row', { name: 'Fiat Panda' })
+      .getByRole('cell')
+      .last(),
+  ).toHaveText('7');
+});

@@ -9,8 +9,8 @@ export interface Column<Row> {
   header: string;
   /** A `.row-link` element in a cell makes the whole row its target. */
   renderCell: (row: Row) => ReactNode;
-  /** In pixels. Columns without one share the remaining width. */
-  width?: number;
+  /** In pixels or percent. Columns without one share the remaining width. */
+  width?: number | `${number}%`;
   isEndAligned?: boolean;
 }
 

@@ -47,7 +47,7 @@
   gap: 16px;
   grid-template-columns: minmax(0, 1fr);
   margin: 0 auto;
-  max-width: 1440px;
+  max-width: 1680px;
 }
 .toolbar {
   align-items: center;

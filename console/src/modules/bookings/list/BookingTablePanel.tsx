@@ -112,7 +112,7 @@ export function BookingTablePanel({
     },
     {
       header: t('common.customer.title'),
-      width: 170,
+      width: '17%',
       renderCell: ({ customer }) => (
         <TwoLineText
           primary={formatFullName(customer)}
@@ -122,7 +122,7 @@ export function BookingTablePanel({
     },
     {
       header: t('common.status'),
-      width: 250,
+      width: '25%',
       renderCell: booking => (
         <span className="inline-group">
           <BookingStatusBadge status={booking.status} />
