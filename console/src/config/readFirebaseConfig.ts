@@ -1,5 +1,5 @@
 import { FUNCTIONS_REGION } from '@corsia/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FirebaseConfig } from '../services/firebaseConnection';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { phoneNumberSchema } from '../account/fields';
 import { TIERS } from '../club/models';

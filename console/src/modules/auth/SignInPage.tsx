@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Form, Formik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';

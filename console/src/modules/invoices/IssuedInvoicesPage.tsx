@@ -6,7 +6,7 @@ import {
 import { ChevronLeft, ChevronRight, ReceiptText } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { IconButton } from '../../components/Button';
 import { DataTable } from '../../components/DataTable';

@@ -7,7 +7,7 @@ import {
 import { CalendarSearch } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CalendarFilter } from '../../../components/CalendarFilter';
 import { EmptyState } from '../../../components/EmptyState';

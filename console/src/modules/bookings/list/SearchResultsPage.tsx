@@ -2,7 +2,7 @@ import { SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { PageBody } from '../../../components/Page';
