@@ -2,16 +2,26 @@ import { darkPalette, lightPalette } from './palettes';
 
 const TEXT_PAIRS = [
   ['text', 'background'],
+  ['text', 'surface'],
   ['text', 'surfaceRaised'],
+  ['text', 'primaryContainer'],
+  ['textSecondary', 'surface'],
+  ['textSecondary', 'primaryContainer'],
   ['textSecondary', 'background'],
   ['textSecondary', 'surfaceMuted'],
   ['textSecondary', 'imageGradientStart'],
   ['primary', 'background'],
+  ['primary', 'surface'],
+  ['primary', 'surfaceMuted'],
   ['primary', 'primaryContainer'],
   ['onPrimary', 'primary'],
   ['warning', 'warningContainer'],
   ['error', 'errorContainer'],
   ['error', 'surface'],
+  ['error', 'background'],
+  ['warning', 'surface'],
+  ['onInverse', 'surfaceInverse'],
+  ['onInverse', 'headerGradientEnd'],
   ['accent', 'surfaceInverse'],
   ['onInverseSecondary', 'surfaceInverse'],
   ['onInverseSecondary', 'headerGradientEnd'],
@@ -43,6 +53,15 @@ describe.each([
       expect(
         getContrastRatio(palette[foreground], palette[background]),
       ).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+
+  test.each(['background', 'surface'])(
+    'controlBorder on %s has a contrast of at least 3',
+    background => {
+      expect(
+        getContrastRatio(palette.controlBorder, palette[background]),
+      ).toBeGreaterThanOrEqual(3);
     },
   );
 });

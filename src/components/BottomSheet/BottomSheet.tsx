@@ -1,6 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +15,7 @@ import { MOTION_DURATION_MS, useReduceMotion, useTheme } from '@/theme';
 
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
+import { FormScrollViewContext } from '../TextField/useScrollAboveKeyboard';
 import { useStyles } from './styles';
 import { useDragToClose } from './useDragToClose';
 
@@ -27,7 +35,7 @@ interface BottomSheetProps {
   fullHeight?: boolean;
   /** Called as the sheet starts to open. */
   onShow?: () => void;
-  /** Called after the closing animation, when iOS can present another modal. */
+  /** Called once the sheet is gone, when iOS can navigate or present another modal. */
   onHidden?: () => void;
   children?: ReactNode;
 }
@@ -55,6 +63,18 @@ export function BottomSheet({
     ? REDUCED_MOTION_DURATION_MS
     : MOTION_DURATION_MS;
   const contentStyle = [styles.content, padded && styles.padded];
+  const scrollViewRef = useRef<ScrollView>(null);
+  // `onModalHide` precedes the native dismissal on iOS, and only iOS reports `onDismiss`.
+  const hiddenEventProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
+
+  function handleWillShow(): void {
+    // `KeyboardAvoidingView` does not avoid a keyboard that opened before it was mounted.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+    onShow?.();
+  }
 
   return (
     <Modal
@@ -62,8 +82,8 @@ export function BottomSheet({
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalWillShow={onShow}
-      onModalHide={onHidden}
+      onModalWillShow={handleWillShow}
+      {...hiddenEventProps}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -111,11 +131,14 @@ export function BottomSheet({
           </View>
           {scrollable ? (
             <ScrollView
+              ref={scrollViewRef}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={contentStyle}
             >
-              {children}
+              <FormScrollViewContext value={scrollViewRef}>
+                {children}
+              </FormScrollViewContext>
             </ScrollView>
           ) : (
             <View style={[contentStyle, styles.staticContent]}>{children}</View>

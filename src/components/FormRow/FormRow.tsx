@@ -51,6 +51,8 @@ export function FormRow({
             <Text
               variant="overline"
               color={hasError ? 'error' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {label}
             </Text>

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import type { PagedLiveQuery } from '@/hooks/usePagedLiveQuery';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { QueryContent } from '../QueryContent/QueryContent';
 import { useBottomInset } from '../Screen/useBottomInset';
+import { useRefreshControl } from '../Screen/useRefreshControl';
 import { StaleDataBanner } from '../StaleDataBanner/StaleDataBanner';
 import { styles } from './styles';
+
+const INITIAL_ITEM_COUNT = 5;
 
 interface PagedListProps<Item> {
   query: PagedLiveQuery<Item>;
@@ -23,7 +27,10 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   renderItem,
 }: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
   const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <QueryContent
@@ -35,9 +42,19 @@ export function PagedList<Item extends { id: string }>({
           data={items}
           renderItem={({ item }) => renderItem(item)}
           onEndReached={query.loadMore}
+          initialNumToRender={INITIAL_ITEM_COUNT}
+          refreshControl={refreshControl}
           tabIndex={0}
           ListHeaderComponent={
             query.isStale ? <StaleDataBanner query={query} /> : null
+          }
+          ListFooterComponent={
+            query.hasMore && !query.isStale ? (
+              <ActivityIndicator
+                aria-label={t('loading')}
+                color={colors.primary}
+              />
+            ) : null
           }
           ListEmptyComponent={emptyState}
           contentContainerStyle={[

@@ -33,7 +33,6 @@ interface ScreenProps {
   scrollable?: boolean;
   /** Applies the gutter, the gap between children and the bottom inset. */
   padded?: boolean;
-  onRefresh?: () => Promise<unknown>;
   statusBarStyle?: StatusBarStyle;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -49,7 +48,6 @@ export function Screen({
   footer,
   scrollable = true,
   padded = true,
-  onRefresh,
   statusBarStyle,
   contentStyle,
   children,
@@ -97,9 +95,7 @@ export function Screen({
       )}
       {header}
       {scrollable ? (
-        <ScreenScrollView hero={hero} onRefresh={onRefresh}>
-          {content}
-        </ScreenScrollView>
+        <ScreenScrollView hero={hero}>{content}</ScreenScrollView>
       ) : (
         content
       )}

@@ -1,27 +1,25 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollViewContext } from '../TextField/useScrollAboveKeyboard';
 import { useStyles } from './styles';
-import { useRefreshControl } from './useRefreshControl';
 
 const BACKDROP_FADE_DISTANCE = 16;
 
 interface ScreenScrollViewProps {
   hero: ReactNode;
-  onRefresh: (() => Promise<unknown>) | undefined;
   children: ReactNode;
 }
 
 /** With a `hero`, fades in a backdrop that keeps the light status bar legible over scrolled content. */
 export function ScreenScrollView({
   hero,
-  onRefresh,
   children,
 }: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const backdropOpacity = scrollOffset.interpolate({
     inputRange: [0, BACKDROP_FADE_DISTANCE],
@@ -30,11 +28,11 @@ export function ScreenScrollView({
   });
 
   return (
-    <>
+    <FormScrollViewContext value={scrollViewRef}>
       <Animated.ScrollView
+        ref={scrollViewRef}
         contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={Animated.event(
           [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
@@ -52,6 +50,6 @@ export function ScreenScrollView({
           ]}
         />
       )}
-    </>
+    </FormScrollViewContext>
   );
 }

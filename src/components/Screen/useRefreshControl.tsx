@@ -3,16 +3,12 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@/theme';
 
-/** Returns a list's `refreshControl`, which spins until the promise of `onRefresh` settles. */
+/** Returns a list's `refreshControl`, which spins until the result of `onRefresh` settles. */
 export function useRefreshControl(
-  onRefresh: (() => Promise<unknown>) | undefined,
-): ReactElement<RefreshControlProps> | undefined {
+  onRefresh: () => unknown,
+): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
-
-  if (!onRefresh) {
-    return undefined;
-  }
 
   return (
     <RefreshControl
@@ -22,7 +18,7 @@ export function useRefreshControl(
       progressBackgroundColor={colors.surface}
       onRefresh={() => {
         setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
+        void Promise.resolve(onRefresh()).finally(() => setIsRefreshing(false));
       }}
     />
   );

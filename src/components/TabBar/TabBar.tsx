@@ -4,15 +4,15 @@ import type {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { COMPACT_FONT_SCALE_LIMIT, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
-import { useIsAndroidKeyboardVisible } from './useIsAndroidKeyboardVisible';
 
 const ICON_SIZE = 24;
 
@@ -36,9 +36,10 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
-  const isKeyboardVisible = useIsAndroidKeyboardVisible();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
-  if (isKeyboardVisible) {
+  // On iOS the keyboard slides over the tab bar.
+  if (Platform.OS === 'android' && isKeyboardVisible) {
     return null;
   }
 

@@ -7,6 +7,7 @@ import { FieldError } from '../FieldError/FieldError';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';
+import { useScrollAboveKeyboard } from './useScrollAboveKeyboard';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -34,10 +35,11 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useScrollAboveKeyboard(isFocused);
   const hasError = error !== undefined;
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       {!hideLabel && (
         <Text aria-hidden variant="captionMedium" color="textSecondary">
           {label}
@@ -54,6 +56,7 @@ export function TextField({
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}

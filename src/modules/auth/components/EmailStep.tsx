@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Panel, Screen, Text, useBottomInset } from '@/components';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { spacing } from '@/theme';
 
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { type SentCode, useSignInCodeRequest } from '../hooks/useCodeRequest';
 import { EmailCodeRequestForm } from './EmailCodeRequestForm';
 import { LegalConsent } from './LegalConsent';

@@ -7,7 +7,7 @@ import { buildRentalBooking } from '../../../../test/factories/booking';
 import { NOW_MS } from '../../../../test/factories/time';
 import { buildUser } from '../../../../test/factories/user';
 
-// A test ends the closing animation itself, by calling `onModalHide`.
+// A test ends the dismissal itself, by calling `onDismiss`.
 jest.mock('react-native-modal', () => 'SheetModal');
 
 const PENDING_BOOKING = buildRentalBooking({
@@ -45,7 +45,7 @@ test('does not navigate while the payment sheet is closing', async () => {
 test('shows the confirmation once the payment sheet has closed', async () => {
   await payInOpenSheet();
 
-  act(() => getSheet().props.onModalHide());
+  act(() => getSheet().props.onDismiss());
 
   expect(await screen.findByText("You're booked")).toBeOnTheScreen();
 });

@@ -58,16 +58,18 @@ export function ClassOfferCard({
           illustrationKey={spec.illustrationKey}
           style={styles.image}
         />
-        <View style={styles.texts}>
-          <Text variant="headline">{name}</Text>
-          <View style={styles.capacity}>
-            <IconLabel icon="people-outline" label={String(maxPassengers)} />
-            <IconLabel icon="briefcase-outline" label={String(maxLuggage)} />
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="headline">{name}</Text>
+            <View style={styles.capacity}>
+              <IconLabel icon="people-outline" label={String(maxPassengers)} />
+              <IconLabel icon="briefcase-outline" label={String(maxLuggage)} />
+            </View>
           </View>
+          <Text variant="headline" tabular>
+            {price}
+          </Text>
         </View>
-        <Text variant="headline" tabular>
-          {price}
-        </Text>
       </View>
       {luggageNote && (
         <IconLabel
@@ -84,6 +86,15 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.md, paddingRight: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   image: { width: '37%' },
-  texts: { flex: 1, gap: spacing.xxs },
+  // With large text the price wraps under the name.
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  texts: { flexShrink: 1, gap: spacing.xxs },
   capacity: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
