@@ -15,6 +15,20 @@ const nodeProject = {
   },
 };
 
+const appProject = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/app/setup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/app/setupAfterEnv.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@?firebase|immer|react-redux)/)',
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -30,19 +44,16 @@ module.exports = {
       ],
       testMatch: ['**/*.test.ts'],
     },
+    { ...appProject, displayName: 'app', roots: ['src'] },
     {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      roots: ['src'],
-      testMatch: ['**/*.test.{ts,tsx}'],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '<rootDir>/test/app/setup.js',
-      ],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@?firebase|immer|react-redux)/)',
-      ],
+      ...appProject,
+      displayName: 'android',
+      // `app` runs as iOS. These directories hold the test of every screen and the platform branches.
+      roots: ['src/navigation', 'src/components'],
+      haste: {
+        defaultPlatform: 'android',
+        platforms: ['android', 'ios', 'native'],
+      },
     },
     {
       ...nodeProject,
