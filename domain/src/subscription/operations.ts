@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineOperation } from '../api/defineOperation';
 import { CENTS_PER_EURO, centsSchema } from '../money';

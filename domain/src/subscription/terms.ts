@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { VEHICLE_CATEGORIES } from '../catalogue/models';
 import { addRomeCalendarUnits, formatRomeTime } from '../time';

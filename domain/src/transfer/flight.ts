@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Booking } from '../booking/models';
 import { DATE_PATTERN, formatRomeTime, MINUTE_MS } from '../time';

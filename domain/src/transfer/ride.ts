@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { BookingStatus, TransferBooking } from '../booking/models';
 import { coordinatesSchema } from '../geo';

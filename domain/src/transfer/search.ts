@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ApiError, type Refusal } from '../api/apiError';
 import { calculateGreatCircleKm, type Coordinates } from '../geo';

@@ -1,5 +1,5 @@
 import { FLIGHT_STATES, SECOND_MS } from '@corsia/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FlightProvider } from './flightProvider';
 

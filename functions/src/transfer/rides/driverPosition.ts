@@ -6,7 +6,7 @@ import {
   isRideLive,
   MINUTE_MS,
 } from '@corsia/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ServerContext } from '../../core/context';
 import type { HttpEndpoint } from '../../core/feature';
