@@ -54,6 +54,8 @@ export interface AccountDeletion {
   /** `erasing` until the customer's data is gone, then `retaining` while legal records are kept. */
   stage: 'erasing' | 'retaining';
   providerCustomerId: string | null;
+  /** Held while `erasing`, for a fee that has no invoice yet. */
+  invoiceDetails: InvoiceDetails | null;
   /** When the scheduled job next works on this deletion. */
   dueAt: number;
 }

@@ -4,7 +4,6 @@ import { logger } from 'firebase-functions';
 import type { CustomerContext } from '../core/context';
 import { requireData } from '../core/database';
 import { describeError } from '../core/describeError';
-import { queueCustomerInvoices } from '../documents/invoices/invoiceSettlements';
 import { advanceDeletion } from './deletion/advanceDeletion';
 import { findDeletionBlocker } from './deletion/findDeletionBlocker';
 
@@ -13,14 +12,12 @@ export async function deleteAccount(context: CustomerContext): Promise<null> {
   const { clock, database } = context;
   const userReference = database.getReference('users', context.user.id);
 
-  // An invoice copies the buyer's details from the user document, so it is stored while that exists.
-  await queueCustomerInvoices(context, context.user.id);
-
   const deletion = await database.runTransaction(async transaction => {
-    const { id, providerCustomerId } = requireData(
+    const { id, invoiceDetails, providerCustomerId } = requireData(
       await transaction.get(userReference),
     );
-    const blocker = await findDeletionBlocker(database, id, transaction);
+    // The user's lock excludes a checkout. Locking the bookings too would deadlock with their listeners.
+    const blocker = await findDeletionBlocker(database, id);
     if (blocker) {
       const { code, ...details } = blocker;
       throw new ApiError(
@@ -33,6 +30,7 @@ export async function deleteAccount(context: CustomerContext): Promise<null> {
       id,
       stage: 'erasing',
       providerCustomerId,
+      invoiceDetails,
       dueAt: clock.getNowMs(),
     };
     transaction.create(

@@ -60,7 +60,7 @@ export async function advanceDeletion(
   await deleteLogin(auth, userId);
   await eraseCustomerDocuments(database, userId);
   await anonymizeInviter(database, userId);
-  // A fee that settled while `deleteAccount` ran has no invoice yet, and its booking is about to be erased.
+  // A fee that has just settled may have no invoice yet, and its booking is about to be erased.
   await queueCustomerInvoices(context, userId);
   const hasRetainedRecords = await eraseTripRecords(database, userId);
   if (deletion.providerCustomerId) {
@@ -77,6 +77,7 @@ export async function advanceDeletion(
       id: userId,
       stage: 'retaining',
       providerCustomerId: null,
+      invoiceDetails: null,
       dueAt,
     });
   } else {

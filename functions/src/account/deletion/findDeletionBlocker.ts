@@ -1,5 +1,4 @@
 import type { Booking, DeletionBlocker } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { type Database, listDocuments } from '../../core/database';
 
@@ -13,7 +12,6 @@ const BLOCKING_FLAGS: { flag: keyof Booking; code: DeletionBlocker['code'] }[] =
 export async function findDeletionBlocker(
   database: Database,
   userId: string,
-  transaction?: Transaction,
 ): Promise<DeletionBlocker | null> {
   const bookings = database
     .getCollection('bookings')
@@ -21,7 +19,6 @@ export async function findDeletionBlocker(
   for (const { flag, code } of BLOCKING_FLAGS) {
     const [booking] = await listDocuments(
       bookings.where(flag, '==', true).limit(1),
-      transaction,
     );
     if (booking) {
       return { code, bookingId: booking.id, reference: booking.reference };

@@ -1,10 +1,23 @@
-import type { Invoice } from '@corsia/domain';
+import type { Invoice, InvoiceDetails } from '@corsia/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../../core/context';
-import { listDocuments } from '../../core/database';
+import { type Database, listDocuments } from '../../core/database';
 import type { BookingListener } from '../../core/feature';
 import { buildInvoice, getInvoiceId } from './buildInvoice';
 import { issueInvoices } from './issueInvoices';
+
+async function readInvoiceDetails(
+  database: Database,
+  transaction: Transaction,
+  userId: string,
+): Promise<InvoiceDetails | null> {
+  const user = await transaction.get(database.getReference('users', userId));
+  const account = user.exists
+    ? user
+    : await transaction.get(database.getReference('accountDeletions', userId));
+  return account.data()?.invoiceDetails ?? null;
+}
 
 /** Stores a queued invoice for each settlement that has none, and resolves to all of the booking's invoices. */
 function queueInvoices(
@@ -18,9 +31,11 @@ function queueInvoices(
     if (!booking) {
       return [];
     }
-    const user = (
-      await transaction.get(database.getReference('users', booking.userId))
-    ).data();
+    const invoiceDetails = await readInvoiceDetails(
+      database,
+      transaction,
+      booking.userId,
+    );
     const snapshots = await transaction.getAll(
       ...booking.settlements.map(({ id }) =>
         database.getReference('invoices', getInvoiceId(bookingId, id)),
@@ -38,9 +53,7 @@ function queueInvoices(
     )) {
       // A credit note goes to the buyer of its invoice, even if the customer's details have changed since.
       const creditedInvoice = findInvoice(settlement.refundedSettlementId);
-      const buyer = creditedInvoice
-        ? creditedInvoice.buyer
-        : (user?.invoiceDetails ?? null);
+      const buyer = creditedInvoice ? creditedInvoice.buyer : invoiceDetails;
       const invoice = buildInvoice(booking, settlement, {
         seller: settings.seller,
         buyer,
