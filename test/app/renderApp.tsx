@@ -27,6 +27,7 @@ async function renderInRuntime(
   element,
   {
     user,
+    userId = user?.id,
     snapshots,
     operations,
     clock = createFakeClock(),
@@ -35,7 +36,7 @@ async function renderInRuntime(
   },
 ) {
   const services = createFakeServices({
-    userId: user?.id,
+    userId,
     snapshots: { ...(user && { subscribeToUser: user }), ...snapshots },
     operations,
   });
@@ -63,7 +64,7 @@ async function renderInRuntime(
 
 /**
  * Renders the whole app on fakes, with `route` (`{ name, params }`) open above the tabs.
- * `user` signs that customer in, and `actions` are dispatched to the store first.
+ * `user` signs that customer in; `userId` does so without a profile snapshot. `actions` are dispatched first.
  * For `snapshots` and `operations`, see `createFakeServices`.
  */
 export function renderApp({ tab, route, ...options } = {}) {
