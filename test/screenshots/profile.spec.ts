@@ -1,5 +1,18 @@
-import { getButton, getField, openProfile } from '../e2e/support/accountSteps';
-import { bookRental, expect, test } from './support';
+import {
+  enterEmailedCode,
+  enterPersonalDetails,
+  getButton,
+  getField,
+  openProfile,
+  openSignIn,
+  requestCode,
+} from '../e2e/support/accountSteps';
+import { createChatDriver } from '../e2e/support/chat';
+import {
+  interceptOperation,
+  stallListeners,
+} from '../e2e/support/interception';
+import { bookRental, createEmailAddress, expect, test } from './support';
 
 test('a guest', async ({ page, app, t, captureScreen }) => {
   await app.open();
@@ -97,4 +110,57 @@ test('a booking blocks the deletion', async ({
     page.getByText(t('profile:deletion.blockedTitle')),
   ).toBeVisible();
   await captureScreen('deletion-blocked');
+});
+
+test('a first password', async ({ page, app, t, captureScreen }) => {
+  const email = createEmailAddress();
+  await app.open();
+  await openSignIn(page, t);
+  await requestCode(page, t, email);
+  await enterEmailedCode(page, t, email);
+  await enterPersonalDetails(page, t);
+
+  await page.getByRole('button', { name: email }).click();
+  await page.getByRole('button', { name: t('auth:password.label') }).click();
+  await expect(page.getByText(t('profile:password.setTitle'))).toBeVisible();
+  await captureScreen('password-first');
+
+  await getButton(page, t('auth:email.sendCode')).click();
+  await enterEmailedCode(page, t, email, 2);
+  await getField(page, t('auth:newPassword.label')).fill('a-first-password');
+  await getButton(page, t('auth:newPassword.save')).click();
+  await expect(page.getByText(t('auth:newPassword.saved'))).toBeVisible();
+  await captureScreen('password-saved');
+});
+
+test('signing out with a queued message', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  const chat = createChatDriver(page, t);
+  await app.open(customer);
+  await chat.open();
+  await app.goOffline();
+  await chat.sendText('We have landed.');
+
+  await openProfile(page, t);
+  await getButton(page, t('profile:signOut.action')).click();
+  await expect(page.getByText(t('profile:signOut.question'))).toBeVisible();
+  await captureScreen('sign-out');
+});
+
+test('loading', async ({ page, app, customer, t, captureScreen }) => {
+  await stallListeners(page);
+  await interceptOperation(page, 'checkAccountDeletion', () => undefined);
+  await app.open(customer);
+  await openProfile(page, t);
+  await expect(getButton(page, t('profile:deletion.title'))).toBeVisible();
+  await captureScreen('loading');
+
+  await getButton(page, t('profile:deletion.title')).click();
+  await expect(getButton(page, t('profile:deletion.action'))).toBeVisible();
+  await captureScreen('deletion-loading');
 });

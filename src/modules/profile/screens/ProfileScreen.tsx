@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent, Screen, Skeleton, Text } from '@/components';
+import {
+  ListSkeleton,
+  QueryContent,
+  Screen,
+  Skeleton,
+  Text,
+} from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useUserId } from '@/hooks/useUserId';
 import { radii } from '@/theme';
@@ -28,7 +34,7 @@ export function ProfileScreen(): ReactElement {
           skeleton={
             <>
               <Skeleton height={94} radius={radii.card} />
-              <Skeleton height={158} radius={radii.card} />
+              <ListSkeleton />
             </>
           }
         >
