@@ -11,7 +11,6 @@ import type {
 
 import type { AuthParamList } from '@/modules/auth/routes';
 import type { BookingsParamList } from '@/modules/bookings/routes';
-import type { ChatParamList } from '@/modules/chat/routes';
 import type { CheckoutParamList } from '@/modules/checkout/routes';
 import type { ClubParamList } from '@/modules/club/routes';
 import type { DocumentsParamList } from '@/modules/documents/routes';
@@ -34,7 +33,6 @@ type StackParams = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AuthParamList &
   BookingsParamList &
-  ChatParamList &
   CheckoutParamList &
   ClubParamList &
   DocumentsParamList &

@@ -2,9 +2,7 @@ import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
 import { ChatScreen } from './screens/ChatScreen';
 
-export type ChatParamList = object;
-
-export const chatRoutes: ModuleRoutes<ChatParamList> = {
+export const chatRoutes: ModuleRoutes = {
   tab: {
     name: 'Chat',
     icon: 'chatbubble-ellipses-outline',
