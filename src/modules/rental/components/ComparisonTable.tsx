@@ -72,7 +72,12 @@ export function ComparisonTable({
               photoUrl={vehicle.photoUrl}
               style={styles.image}
             />
-            <Text variant="bodyStrong" align="center" style={styles.model}>
+            <Text
+              variant="bodyStrong"
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              style={styles.model}
+            >
               {vehicle.model}
             </Text>
             <Text variant="caption" color="textSecondary" align="center">
@@ -135,6 +140,8 @@ function CriterionRow({
                 color={isBest ? 'primary' : 'text'}
                 align="center"
                 tabular
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {value}
               </Text>
