@@ -53,10 +53,12 @@ const AIRPORT_ROWS: AirportRow[] = [
   ['FOG', 'Foggia Gino Lisa', 'Foggia', 41.434, 15.543, []],
 ];
 
-const AIRPORT_RANK = 3;
+const BUSIEST_AIRPORT_RANK = 3.1;
+/** Puts Fiumicino before Ciampino for "Rome airport". */
+const RANK_STEP = 0.02;
 
 export const AIRPORTS: Place[] = AIRPORT_ROWS.map(
-  ([code, name, town, lat, lng, aliases]) => {
+  ([code, name, town, lat, lng, aliases], rowIndex) => {
     const label = `${name} (${code})`;
     return {
       kind: 'airport',
@@ -64,7 +66,7 @@ export const AIRPORTS: Place[] = AIRPORT_ROWS.map(
       subtitle: town,
       address: { label, lat, lng, airportCode: code },
       aliases: [code, ...aliases],
-      rank: AIRPORT_RANK,
+      rank: BUSIEST_AIRPORT_RANK - rowIndex * RANK_STEP,
     };
   },
 );

@@ -26,7 +26,7 @@ export type PlaceSearch = (query: string) => Place[];
 const KIND_KEYWORDS: Partial<Record<PlaceKind, string>> = {
   airport: 'aeroporto airport di terminal t1 t2 t3 1 2 3',
   station: 'stazione station train treno di',
-  port: 'porto port cruise crociere ferry traghetti di',
+  port: 'porto port cruise terminal crociere ferry traghetti di',
 };
 
 const MIN_FUZZY_TERM_LENGTH = 4;

@@ -21,6 +21,15 @@ test.each([
   ['CEFALU', 'Cefalù'],
   ['tropea', 'Tropea'],
   ['rom', 'Roma'],
+  ['rome airport', 'Roma Fiumicino (FCO)'],
+  ['milan malpensa international airport', 'Milano Malpensa (MXP)'],
+  ['naples cruise terminal', 'Molo Beverello, Napoli'],
+  ['roma centro', 'Roma'],
+  ['milan city centre', 'Milano'],
+  ['Sorrento, Italy', 'Sorrento'],
+  ['20121 Milano', 'Milano'],
+  ['bellagio, como', 'Bellagio'],
+  ['bellagio lake como', 'Bellagio'],
 ])('finds "%s" as %s', async (query, expectedLabel) => {
   expect(await findFirstLabel(query)).toBe(expectedLabel);
 });
@@ -32,11 +41,18 @@ test.each([
   ['Via Dante, 5, 20121 Milano MI, Italia', 'Via Dante, 5, Milano'],
   ['Corso Italia 3 Reggio Emilia', 'Corso Italia 3, Reggio Emilia'],
   ['Hotel Excelsior, sorrnto', 'Hotel Excelsior, Sorrento'],
+  ['Milano via Dante 5', 'via Dante 5, Milano'],
+  ['Via Nazionale 5, Roma, RM', 'Via Nazionale 5, Roma'],
+  ['Via Roma 12, Como, Lombardia', 'Via Roma 12, Como'],
+  ['Via Garibaldi 8, Bellagio, Como', 'Via Garibaldi 8, Bellagio'],
+  ['Milano, Corso Italia', 'Corso Italia, Milano'],
+  ['Hilton Milan', 'Hilton, Milano'],
+  ['stazione di rimini', 'stazione, Rimini'],
 ])('keeps the street of "%s" as typed', async (query, expectedLabel) => {
   expect(await findFirstLabel(query)).toBe(expectedLabel);
 });
 
-test.each(['Via Roma 12', '!!!', 'qwxz'])(
+test.each(['Via Roma 12', 'via roma', '!!!', 'qwxz'])(
   'finds nothing for "%s"',
   async query => {
     expect(await suggestAddresses(query)).toEqual([]);

@@ -1,19 +1,27 @@
 import {
   type AddressSuggestion,
   AIRPORTS,
-  composeAddressLabel,
   convertToSuggestion,
   createPlaceSearch,
-  isExactPlaceName,
   type Place,
   type PlaceSearch,
 } from '@corsia/domain';
 
 import { loadGeography, type Town } from './geography';
 import { SITES } from './sites';
-import { splitStreetQuery } from './splitStreetQuery';
+import { suggestStreets } from './suggestStreets';
 
 const MAX_SUGGESTION_COUNT = 8;
+
+/** Leaves the `Italia` of `Corso Italia`. */
+const COUNTRY_SUFFIX =
+  /(?<!via|viale|corso|piazza|hotel)[\s,]+(italia|italy)$/i;
+const PROVINCE_SUFFIX = /[\s,]+(\([A-Za-z]{2}\)|[A-Z]{2})$/;
+const POSTAL_CODE = /\s*\b\d{5}\b/;
+/** Skips the place search, in which `Via Roma` would match Viano in Emilia-Romagna by prefix. */
+const STREET_PREFIX = /^(via|viale|vicolo|corso)\s/i;
+const FILLER_WORDS =
+  /\b(centro( storico)?|(city )?cent(re|er)|downtown|international|internazionale)\b/gi;
 
 let placeSearch: Promise<PlaceSearch> | undefined;
 
@@ -45,50 +53,18 @@ async function buildPlaceSearch(): Promise<PlaceSearch> {
   ]);
 }
 
-/** The index has no streets, so a street is kept as typed and placed at the centre of its town. */
-function suggestStreets(
-  searchPlaces: PlaceSearch,
-  query: string,
-): AddressSuggestion[] {
-  const readings = splitStreetQuery(query).map(reading => ({
-    ...reading,
-    towns: searchPlaces(reading.townQuery).filter(
-      place => place.kind === 'town',
-    ),
-  }));
-  const exactReadings = readings.map(reading => ({
-    ...reading,
-    towns: reading.towns.filter(town =>
-      isExactPlaceName(town, reading.townQuery),
-    ),
-  }));
-  // Without a number or a comma, the query is more likely an unknown place than a misspelt town.
-  const candidates = /[\d,]/.test(query)
-    ? [...exactReadings, ...readings]
-    : exactReadings;
-  const reading = candidates.find(({ towns }) => towns.length > 0);
-  if (!reading) {
-    return [];
-  }
-  return reading.towns.map(town => ({
-    kind: 'street',
-    title: reading.street,
-    subtitle: `${town.title}, ${town.subtitle}`,
-    address: {
-      ...town.address,
-      label: composeAddressLabel(reading.street, town.title),
-    },
-  }));
-}
-
 export async function suggestAddresses(
   query: string,
 ): Promise<AddressSuggestion[]> {
   const searchPlaces = await (placeSearch ??= buildPlaceSearch());
-  const places = searchPlaces(query);
+  // The province stays for a place, because it tells homonyms apart: `Castro LE`.
+  const placeQuery = query.replace(COUNTRY_SUFFIX, '').replace(POSTAL_CODE, '');
+  const places = STREET_PREFIX.test(query)
+    ? []
+    : searchPlaces(placeQuery.replace(FILLER_WORDS, ''));
   const suggestions =
     places.length > 0
       ? places.map(convertToSuggestion)
-      : suggestStreets(searchPlaces, query);
+      : suggestStreets(searchPlaces, placeQuery.replace(PROVINCE_SUFFIX, ''));
   return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -3,51 +3,48 @@ export interface StreetQuery {
   townQuery: string;
 }
 
-const COUNTRY_SUFFIX = /[\s,]+(italia|italy)$/i;
-const PROVINCE_SUFFIX = /\s+(\([A-Za-z]{2}\)|[A-Z]{2})$/;
-const POSTAL_CODE = /\s*\b\d{5}\b/;
+/** Italian and English words that begin a street or a hotel's name, and name nothing alone. */
+const STREET_TYPE =
+  /^(via|viale|v\.le|vicolo|corso|c\.so|piazza|p\.z?za|piazzale|largo|strada|lungomare|hotel|albergo)$/i;
+const TRAILING_CONNECTOR = /(,|\s+(di|a|in))$/;
 const MAX_TOWN_WORD_COUNT = 5;
 
-function removePostalParts(query: string): string {
-  return query
-    .trim()
-    .replace(COUNTRY_SUFFIX, '')
-    .replace(PROVINCE_SUFFIX, '')
-    .replace(POSTAL_CODE, '');
+function listTownLastReadings(words: string[]): StreetQuery[] {
+  return words
+    .map((_, townIndex) => ({
+      street: words.slice(0, townIndex).join(' '),
+      townQuery: words.slice(townIndex).join(' '),
+    }))
+    .slice(1)
+    .slice(-MAX_TOWN_WORD_COUNT);
 }
 
-/** One word alone, such as the `Via` of `Via Roma`, is a street only when a comma ends it. */
-function isPlausibleStreet(streetWords: string[]): boolean {
-  return streetWords.length > 1 || streetWords.join('').endsWith(',');
+/** The street starts after a comma, or at a word such as `Via`. */
+function listTownFirstReadings(words: string[]): StreetQuery[] {
+  const streetIndex = words.findIndex(
+    (word, index) => STREET_TYPE.test(word) || words[index - 1]?.endsWith(','),
+  );
+  if (streetIndex < 1) {
+    return [];
+  }
+  const townQuery = words.slice(0, streetIndex).join(' ').replace(/,$/, '');
+  return [{ street: words.slice(streetIndex).join(' '), townQuery }];
 }
 
 /** Lists the ways to read `query` as a street and a town, longest town first. */
 export function splitStreetQuery(query: string): StreetQuery[] {
-  const text = removePostalParts(query)
+  const words = query
     .replace(/\s*,\s*/g, ', ')
-    .trim();
-  const words = text.split(/\s+/);
-  const readings: StreetQuery[] = [];
+    .trim()
+    .split(/\s+/);
 
-  for (
-    let townIndex = Math.max(1, words.length - MAX_TOWN_WORD_COUNT);
-    townIndex < words.length;
-    townIndex += 1
-  ) {
-    const streetWords = words.slice(0, townIndex);
-    const townQuery = words.slice(townIndex).join(' ');
-    if (isPlausibleStreet(streetWords) && !/[\d,]/.test(townQuery)) {
-      readings.push({
-        street: streetWords.join(' ').replace(/,$/, ''),
-        townQuery,
-      });
-    }
-  }
-
-  const [firstPart = '', ...otherParts] = text.split(', ');
-  const townFirstReadings =
-    otherParts.length > 0
-      ? [{ street: otherParts.join(', '), townQuery: firstPart }]
-      : [];
-  return [...readings, ...townFirstReadings];
+  return [...listTownLastReadings(words), ...listTownFirstReadings(words)]
+    .filter(
+      ({ street, townQuery }) =>
+        !STREET_TYPE.test(street) && !/[\d,]/.test(townQuery),
+    )
+    .map(({ street, townQuery }) => ({
+      street: street.replace(TRAILING_CONNECTOR, ''),
+      townQuery,
+    }));
 }

@@ -1,0 +1,104 @@
+import {
+  type AddressSuggestion,
+  calculateGreatCircleKm,
+  composeAddressLabel,
+  convertToSuggestion,
+  isExactPlaceName,
+  type Place,
+  type PlaceSearch,
+} from '@corsia/domain';
+
+import { splitStreetQuery } from './splitStreetQuery';
+
+interface StreetMatch {
+  street: string;
+  towns: Place[];
+}
+
+/** The furthest that a town lies from the capital of its province, roughly. */
+const PROVINCE_RADIUS_KM = 70;
+const LAST_COMMA_PART = /(^|,)[^,]*$/;
+
+function findSimilarTowns(searchPlaces: PlaceSearch, query: string): Place[] {
+  return searchPlaces(query).filter(place => place.kind === 'town');
+}
+
+function findExactTowns(searchPlaces: PlaceSearch, query: string): Place[] {
+  return findSimilarTowns(searchPlaces, query).filter(town =>
+    isExactPlaceName(town, query),
+  );
+}
+
+function findStreetMatch(
+  query: string,
+  findTowns: (townQuery: string) => Place[],
+): StreetMatch | undefined {
+  return splitStreetQuery(query)
+    .map(({ street, townQuery }) => ({ street, towns: findTowns(townQuery) }))
+    .find(({ towns }) => towns.length > 0);
+}
+
+/** In `Via Roma 12, Bellagio, Como`, Como is only the province, and the town ends the street part. */
+function findTownInProvince(
+  searchPlaces: PlaceSearch,
+  { street, towns: capitals }: StreetMatch,
+): StreetMatch {
+  const townQuery = street.slice(street.lastIndexOf(',') + 1);
+  return {
+    street: street.replace(LAST_COMMA_PART, ''),
+    towns: findExactTowns(searchPlaces, townQuery).filter(town =>
+      capitals.some(
+        capital =>
+          calculateGreatCircleKm(town.address, capital.address) <=
+          PROVINCE_RADIUS_KM,
+      ),
+    ),
+  };
+}
+
+function convertToSuggestions({
+  street,
+  towns,
+}: StreetMatch): AddressSuggestion[] {
+  if (street === '') {
+    return towns.map(convertToSuggestion);
+  }
+  return towns.map(town => ({
+    kind: 'street',
+    title: street,
+    subtitle: `${town.title}, ${town.subtitle}`,
+    address: {
+      ...town.address,
+      label: composeAddressLabel(street, town.title),
+    },
+  }));
+}
+
+/** The index has no streets, so a street is kept as typed and placed at the centre of its town. */
+export function suggestStreets(
+  searchPlaces: PlaceSearch,
+  query: string,
+): AddressSuggestion[] {
+  const findExactMatch = (text: string): StreetMatch | undefined =>
+    findStreetMatch(text, townQuery => findExactTowns(searchPlaces, townQuery));
+  const queryWithoutRegion = query.replace(LAST_COMMA_PART, '');
+  // Without a number or a comma, the query is more likely an unknown place than a misspelt town.
+  const canBeMisspelt = /[\d,]/.test(query);
+
+  const match =
+    findExactMatch(query) ??
+    (queryWithoutRegion.includes(',')
+      ? findExactMatch(queryWithoutRegion)
+      : undefined) ??
+    (canBeMisspelt
+      ? findStreetMatch(query, townQuery =>
+          findSimilarTowns(searchPlaces, townQuery),
+        )
+      : undefined);
+
+  return match
+    ? [findTownInProvince(searchPlaces, match), match].flatMap(
+        convertToSuggestions,
+      )
+    : [];
+}
