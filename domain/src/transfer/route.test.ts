@@ -20,6 +20,16 @@ const POINTS = {
   Lecce: [40.355, 18.172],
   'Catania airport': [37.47, 15.066],
   Taormina: [37.853, 15.288],
+  Trieste: [45.65, 13.777],
+  Ancona: [43.616, 13.519],
+  Crotone: [39.081, 17.127],
+  Sanremo: [43.817, 7.777],
+  Pisa: [43.716, 10.402],
+  'Reggio Calabria': [38.111, 15.647],
+  'Palermo airport': [38.187, 13.105],
+  'San Vito Lo Capo': [38.174, 12.736],
+  Salò: [45.606, 10.521],
+  Garda: [45.576, 10.708],
 };
 
 function estimateBetween(originName, destinationName) {
@@ -43,6 +53,13 @@ describe.each([
   ['Venice airport', 'Cortina', 148, 125],
   ['Bari', 'Lecce', 152, 105],
   ['Catania airport', 'Taormina', 66, 55],
+  ['Trieste', 'Ancona', 500, 300],
+  ['Trieste', 'Bari', 960, 550],
+  ['Lecce', 'Crotone', 345, 270],
+  ['Sanremo', 'Pisa', 305, 200],
+  ['Naples airport', 'Reggio Calabria', 490, 300],
+  ['Palermo airport', 'San Vito Lo Capo', 80, 70],
+  ['Salò', 'Garda', 52, 60],
 ])('%s to %s', (originName, destinationName, roadKm, roadMinutes) => {
   const { distanceKm, durationMin } = estimateBetween(
     originName,

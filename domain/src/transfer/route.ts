@@ -1,5 +1,6 @@
-import { calculateGreatCircleKm, type Coordinates } from '../geo';
+import type { Coordinates } from '../geo';
 import { type Circle, isInsideCircle } from './areas';
+import { calculateOverlandKm } from './waterBarriers';
 
 export interface RouteEstimate {
   distanceKm: number;
@@ -21,7 +22,7 @@ const PLAIN_TERRAIN: Terrain = {
   reachKm: 0,
 };
 
-/** Regions where roads wind or go round water. */
+/** Regions where roads wind or follow a shore. */
 const DETOUR_ZONES: (Circle & Terrain & { name: string })[] = [
   {
     name: 'Sorrento and Amalfi coasts',
@@ -137,12 +138,12 @@ export function estimateRoute(
   origin: Coordinates,
   destination: Coordinates,
 ): RouteEstimate {
-  const greatCircleKm = calculateGreatCircleKm(origin, destination);
+  const overlandKm = calculateOverlandKm(origin, destination);
   const terrain = findHardestTerrain([origin, destination]);
-  const zoneKm = Math.min(greatCircleKm, terrain.reachKm);
+  const zoneKm = Math.min(overlandKm, terrain.reachKm);
   const zoneRoadKm = zoneKm * terrain.detourFactor;
   const roadKm =
-    zoneRoadKm + (greatCircleKm - zoneKm) * PLAIN_TERRAIN.detourFactor;
+    zoneRoadKm + (overlandKm - zoneKm) * PLAIN_TERRAIN.detourFactor;
   const minutes =
     calculateDrivingMinutes(roadKm) +
     calculateDrivingMinutes(zoneRoadKm) * (terrain.timeFactor - 1);
