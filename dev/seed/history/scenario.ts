@@ -1,11 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import {
-  addRomeCalendarUnits,
-  type ChatCard,
-  type ChatMessage,
-  SECOND_MS,
-  setRomeTimeOfDay,
-} from '@corsia/domain';
+import { type ChatCard, type ChatMessage, SECOND_MS } from '@corsia/domain';
 import {
   type Database,
   encodeChanges,
@@ -24,14 +18,6 @@ export interface Scenario {
   customer: ApiClient;
   userId: string;
   savedCardId: string;
-}
-
-/** `timeOfDay` in Italy, `dayCount` dates from today. A negative `dayCount` is in the past. */
-export function getTimeInDays(dayCount: number, timeOfDay = '10:00'): number {
-  return setRomeTimeOfDay(
-    addRomeCalendarUnits(Date.now(), dayCount, 'day'),
-    timeOfDay,
-  );
 }
 
 export async function setServerTime(epochMs: number): Promise<void> {

@@ -5,9 +5,10 @@ import { listSavedCards } from '../../../functions/src/wallet/listSavedCards';
 import { createApiClient } from '../../stack/apiClient';
 import { updateClockOffsetMs } from '../../stack/controlClient';
 import { TEST_LOGINS } from '../logins';
+import { getTimeInDays } from '../getTimeInDays';
 import { bookAirportTransfer, bookRental } from './bookTrips';
 import { assignDriver, completeRental, completeTransfer } from './operateTrips';
-import { getTimeInDays, type Scenario } from './scenario';
+import type { Scenario } from './scenario';
 import { seedConversation } from './seedConversation';
 
 const MALPENSA = {

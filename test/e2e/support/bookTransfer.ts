@@ -1,15 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { addRomeCalendarUnits, setRomeTimeOfDay } from '@corsia/domain';
-
+import { getTimeInDays } from '../../../dev/seed/getTimeInDays';
 import { buildTransferSearch } from '../../factories/transfer';
-
-export function getTimeInDays(dayCount, timeOfDay = '10:00') {
-  return setRomeTimeOfDay(
-    addRomeCalendarUnits(Date.now(), dayCount, 'day'),
-    timeOfDay,
-  );
-}
 
 /** A number that the fake timetable lacks and no parallel test uses. */
 export function createFlightNumber() {

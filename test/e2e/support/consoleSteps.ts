@@ -13,7 +13,7 @@ import {
   COMO,
   MILAN_DUOMO,
 } from '../../factories/transfer';
-import { getTimeInDays } from './bookTransfer';
+import { getTimeInDays } from '../../../dev/seed/getTimeInDays';
 
 /** Drives the console on `page`. Its `t` translates the console's keys, not the app's. */
 export function createConsoleSteps(page, language = 'en') {
