@@ -9,7 +9,7 @@ import {
   SECOND_MS,
 } from '@corsia/domain';
 import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 

@@ -3,7 +3,7 @@ import {
   type OperationResult,
   type ParsedInput,
 } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { CustomerContext } from '../core/context';
 import { composeEmailChangedNotice } from './accountEmails';

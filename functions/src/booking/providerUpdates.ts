@@ -1,5 +1,5 @@
 import type { Booking, Payment } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { ServerContext } from '../core/context';
 import { describeError } from '../core/describeError';

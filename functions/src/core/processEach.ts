@@ -1,5 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import { readPages } from './database';
 import { describeError } from './describeError';

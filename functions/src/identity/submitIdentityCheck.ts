@@ -9,7 +9,7 @@ import {
   type ParsedInput,
   type User,
 } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { CustomerContext } from '../core/context';
 import { encodeChanges, requireData } from '../core/database';

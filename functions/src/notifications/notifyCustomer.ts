@@ -1,5 +1,5 @@
 import { type ChatCard, describeChatCard, type User } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import { postAgentMessage } from '../chat/postAgentMessage';
 import type { ServerContext } from '../core/context';

@@ -1,5 +1,5 @@
 import type { Invoice, InvoiceDetails } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { ServerContext } from '../../core/context';
 import { readPages, requireData } from '../../core/database';

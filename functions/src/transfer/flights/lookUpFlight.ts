@@ -1,5 +1,5 @@
 import type { FlightStatus, ParsedInput } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { PublicContext } from '../../core/context';
 import { describeError } from '../../core/describeError';
