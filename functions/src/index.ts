@@ -20,6 +20,18 @@ import {
 } from './providers/revolut/createRevolutProvider';
 import { createSmtpMailer } from './providers/smtpMailer';
 
+/** The Firebase CLI repeats its question until the answer matches `validationRegex`. */
+function defineValidatedString(
+  name: string,
+  validationRegex: RegExp,
+  description: string,
+): ReturnType<typeof defineString> {
+  return defineString(name, {
+    description,
+    input: { text: { validationRegex, validationErrorMessage: description } },
+  });
+}
+
 const secrets = {
   signingSecret: defineSecret('SIGNING_SECRET'),
   identityCallbackSecret: defineSecret('IDENTITY_CALLBACK_SECRET'),
@@ -38,6 +50,11 @@ const parameters = {
     }),
   }),
   revolutPublicKey: defineString('REVOLUT_PUBLIC_KEY'),
+  paymentPageOrigin: defineValidatedString(
+    'PAYMENT_PAGE_ORIGIN',
+    /^https:\/\/[^/]+$/,
+    'A domain of the Hosting site, such as https://pay.example.com',
+  ),
   mailFrom: defineString('MAIL_FROM', {
     description: 'The sender of emails, such as Corsia <noreply@example.com>',
   }),
@@ -49,15 +66,23 @@ const parameters = {
 
 const seller = {
   companyName: defineString('SELLER_COMPANY_NAME'),
-  vatNumber: defineString('SELLER_VAT_NUMBER', {
-    description: '11 digits, without IT',
-  }),
+  vatNumber: defineValidatedString(
+    'SELLER_VAT_NUMBER',
+    /^\d{11}$/,
+    '11 digits, without IT',
+  ),
   street: defineString('SELLER_STREET'),
-  postalCode: defineString('SELLER_POSTAL_CODE'),
+  postalCode: defineValidatedString(
+    'SELLER_POSTAL_CODE',
+    /^\d{5}$/,
+    '5 digits',
+  ),
   city: defineString('SELLER_CITY'),
-  province: defineString('SELLER_PROVINCE', {
-    description: 'Two letters, such as MI',
-  }),
+  province: defineValidatedString(
+    'SELLER_PROVINCE',
+    /^[A-Z]{2}$/,
+    'Two capital letters, such as MI',
+  ),
   email: defineString('SELLER_EMAIL'),
   phone: defineString('SELLER_PHONE', { description: 'In E.164 format' }),
 };
@@ -65,6 +90,7 @@ const seller = {
 function readSettings(): Settings {
   return {
     functionsOrigin: `https://${FUNCTIONS_REGION}-${projectID.value()}.cloudfunctions.net`,
+    paymentPageOrigin: parameters.paymentPageOrigin.value(),
     signingSecret: secrets.signingSecret.value(),
     identityCallbackSecret: secrets.identityCallbackSecret.value(),
     seller: {
@@ -102,6 +128,7 @@ function createDependencies(): Dependencies {
 }
 
 initializeApp();
-setGlobalOptions({ secrets: Object.values(secrets) });
+// Rendering PDFs in parallel exceeds the default memory of 256 MiB.
+setGlobalOptions({ memory: '512MiB', secrets: Object.values(secrets) });
 
 export = createFunctions(createDependencies);

@@ -321,6 +321,14 @@ describe('payment form', () => {
     );
   });
 
+  test('runs the device check of a saved card in a hidden frame', async () => {
+    const { id } = await harness.payIntent({ cardName: 'fingerprinted' });
+
+    expect(await renderForm(id)).toContain(
+      'hidden srcdoc="&lt;form id=&quot;device-check&quot;&gt;&lt;/form&gt;"',
+    );
+  });
+
   test('does not reveal the secret key', async () => {
     const { id } = await harness.createIntent();
 

@@ -6,13 +6,13 @@ function signPayload({ signingSecret }: Settings, payload: string): string {
   return computeKeyedHash(signingSecret, `payment-page:${payload}`);
 }
 
-/** The page for a new card, Apple Pay, Revolut Pay or 3-D Secure, relative to the Functions origin. */
+/** The page for a new card, Apple Pay, Revolut Pay or 3-D Secure. */
 export function createPaymentPageUrl(
   settings: Settings,
   session: PaymentSession,
 ): string {
   const payload = Buffer.from(JSON.stringify(session)).toString('base64url');
-  return `/paymentPage?session=${payload}.${signPayload(settings, payload)}`;
+  return `${settings.paymentPageOrigin}/paymentPage?session=${payload}.${signPayload(settings, payload)}`;
 }
 
 /** `token` is the `session` parameter of a URL from `createPaymentPageUrl`. */

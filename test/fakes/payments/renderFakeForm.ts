@@ -114,7 +114,7 @@ export function renderFakeForm(
   request: PaymentFormRequest,
 ): string {
   return `<style>${STYLESHEET}</style>
-<form method="post" action="fakePaymentGateway${escapeHtml(new URL(request.pageUrl).search)}">
+<form method="post" action="fakePaymentGateway?${escapeHtml(request.pageUrl.split('?')[1])}">
 <input type="hidden" name="intentId" value="${intent.id}">
 <p class="test-mode">${FAKE_FORM_COPY[request.language].testMode}</p>
 ${renderStep(intent, request)}

@@ -1,5 +1,6 @@
 export const TEST_SETTINGS = {
   functionsOrigin: 'http://127.0.0.1/functions',
+  paymentPageOrigin: '',
   signingSecret: 'test-signing-secret',
   identityCallbackSecret: 'test-identity-callback-secret',
   seller: {

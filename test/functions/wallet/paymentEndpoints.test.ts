@@ -81,6 +81,21 @@ describe('paymentPage', () => {
     expect((await driver.readBooking(booking)).status).toBe('confirmed');
   });
 
+  test('says why a card was declined', async () => {
+    const { paymentPageUrl } = await backend.callAsCustomer(
+      CUSTOMER_ID,
+      'startCardSetup',
+      { language: 'en' },
+    );
+    const { paymentProvider } = backend.context;
+    const { intents } = await paymentProvider.getLedger();
+    await paymentProvider.payWithNewCard(intents.at(-1).id, 'expired');
+
+    expect((await openPage(paymentPageUrl)).body).toContain(
+      'The card has expired.',
+    );
+  });
+
   test('says in the language of the session that an unused page has expired', async () => {
     const { paymentPageUrl } = await backend.callAsCustomer(
       CUSTOMER_ID,

@@ -9,6 +9,13 @@ export const SECRET_KEY = 'sk_test';
 const PAYMENT_BY_CARD_NAME = {
   succeeds: { state: 'authorised' },
   declined: { state: 'declined', decline_reason: 'insufficient_funds' },
+  fingerprinted: {
+    state: 'authentication_challenge',
+    authentication_challenge: {
+      type: 'three_ds_fingerprint',
+      fingerprint_html: btoa('<form id="device-check"></form>'),
+    },
+  },
   challenged: {
     state: 'authentication_challenge',
     authentication_challenge: {

@@ -31,9 +31,14 @@ function selectWidget(
       script: WIDGET_SCRIPTS.challenge,
     };
   }
-  if (challenge) {
+  if (challenge?.fingerprint_html) {
+    const frameHtml = Buffer.from(
+      challenge.fingerprint_html,
+      'base64',
+    ).toString();
     return {
-      html: `<p class="centered" role="status">${copy.outcomes.processing.heading}</p>${ERROR_HTML}`,
+      html: `<iframe id="fingerprint" hidden srcdoc="${escapeHtml(frameHtml)}"></iframe>
+<p class="centered" role="status">${copy.outcomes.processing.heading}</p>${ERROR_HTML}`,
       script: WIDGET_SCRIPTS.fingerprint,
     };
   }

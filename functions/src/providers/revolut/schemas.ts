@@ -15,7 +15,10 @@ const paymentSchema = z.object({
     })
     .optional(),
   authentication_challenge: z
-    .object({ acs_url: z.string().optional() })
+    .object({
+      acs_url: z.string().optional(),
+      fingerprint_html: z.string().optional(),
+    })
     .optional(),
 });
 export type OrderPayment = z.infer<typeof paymentSchema>;

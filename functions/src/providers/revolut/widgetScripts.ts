@@ -76,7 +76,14 @@ export const WIDGET_SCRIPTS = {
   const payments = await loadPayments();
   payments.pollPaymentState(config.orderToken, { onSuccess: reloadPage, onError: reloadPage });`),
 
-  /** Revolut runs the device check itself, and then authorizes the payment or asks for a challenge. */
+  /** A reload would restart the bank's device check, so the page polls until the server has another step to show. */
   fingerprint: wrapScript(`
-  setTimeout(reloadPage, 2000);`),
+  const isFingerprintPending = async () => {
+    const html = await (await fetch(config.pageUrl)).text();
+    return new DOMParser().parseFromString(html, 'text/html').getElementById('fingerprint') !== null;
+  };
+  do {
+    await new Promise(resolve => setTimeout(resolve, 1500));
+  } while (await isFingerprintPending());
+  reloadPage();`),
 };

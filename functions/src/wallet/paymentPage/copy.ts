@@ -1,4 +1,4 @@
-import type { Language } from '@corsia/domain';
+import type { DeclineReason, Language } from '@corsia/domain';
 
 const ENGLISH = {
   title: 'Secure payment',
@@ -35,6 +35,14 @@ const ENGLISH = {
       message: 'Nothing was charged. Close it and start again.',
     },
   },
+  declineReasons: {
+    insufficient_funds: 'There isn’t enough money available.',
+    card_expired: 'The card has expired.',
+    invalid_card: 'The card details aren’t right.',
+    authentication_failed: 'The security check wasn’t completed.',
+    limit_exceeded: 'The payment is over the card’s limit.',
+    card_declined: 'The bank didn’t authorise it.',
+  } satisfies Record<DeclineReason, string>,
   openApp: 'Back to Corsia',
 };
 
@@ -81,6 +89,14 @@ export const PAYMENT_PAGE_COPY: Record<Language, PaymentPageCopy> = {
         heading: 'Questa pagina è scaduta',
         message: 'Non ti abbiamo addebitato nulla. Chiudila e ricomincia.',
       },
+    },
+    declineReasons: {
+      insufficient_funds: 'I fondi non sono sufficienti.',
+      card_expired: 'La carta è scaduta.',
+      invalid_card: 'I dati della carta non sono corretti.',
+      authentication_failed: 'La verifica di sicurezza non è stata completata.',
+      limit_exceeded: 'L’importo supera il massimale della carta.',
+      card_declined: 'La banca non ha autorizzato l’operazione.',
     },
     openApp: 'Torna a Corsia',
   },

@@ -1,4 +1,4 @@
-import { formatAmount } from '@corsia/domain';
+import { type DeclineReason, formatAmount } from '@corsia/domain';
 
 import type { PaymentFormRequest } from '../../providers/paymentProvider';
 import { PAYMENT_PAGE_COPY, type PaymentPageCopy } from './copy';
@@ -62,9 +62,13 @@ export function renderFormPage(
 export function renderOutcomePage(
   options: PageOptions,
   outcome: Outcome,
+  declineReason: DeclineReason | null,
 ): string {
   const copy = PAYMENT_PAGE_COPY[options.language];
   const { heading, message } = copy.outcomes[outcome];
+  const reason = declineReason
+    ? `<p class="reason">${copy.declineReasons[declineReason]}</p>`
+    : '';
   // The Revolut app can send the customer back through the browser instead of the app's sheet.
   const returnLink =
     options.method === 'revolut_pay'
@@ -75,7 +79,7 @@ export function renderOutcomePage(
     options,
     `<div class="stack centered outcome ${outcome}">
 <svg viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[outcome]}"/></svg>
-<h1>${heading}</h1><p>${message}</p>${returnLink}
+<h1>${heading}</h1>${reason}<p>${message}</p>${returnLink}
 </div>`,
     outcome === 'processing'
       ? `<meta http-equiv="refresh" content="${REFRESH_SECONDS}">`

@@ -51,7 +51,7 @@ export const servePaymentPage: HttpEndpoint = async (
   const formRequest: PaymentFormRequest = {
     ...session,
     theme,
-    pageUrl: `${settings.functionsOrigin}${createPaymentPageUrl(settings, session)}&theme=${theme}`,
+    pageUrl: `${createPaymentPageUrl(settings, session)}&theme=${theme}`,
   };
   response.set({
     'Cache-Control': 'no-store',
@@ -62,7 +62,9 @@ export const servePaymentPage: HttpEndpoint = async (
   const outcome = getOutcome(intent);
   if (outcome) {
     await applyProviderChanges(context, intent);
-    response.send(renderOutcomePage(formRequest, outcome));
+    response.send(
+      renderOutcomePage(formRequest, outcome, intent.declineReason),
+    );
   } else {
     const formHtml = await paymentProvider.renderPaymentForm(formRequest);
     response.send(renderFormPage(formRequest, intent.amountCents, formHtml));

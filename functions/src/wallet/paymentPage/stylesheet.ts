@@ -30,4 +30,5 @@ h2 { font-size: 17px; line-height: 22px; }
   fill: none; stroke: var(--primary); stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 .outcome.declined svg, .outcome.expired svg { background: var(--error-container); stroke: var(--error); }
 .outcome p { color: var(--secondary); }
+.outcome .reason { color: var(--text); font-weight: 600; }
 `;
