@@ -35,6 +35,7 @@ test.each([
   ['postalCode', '2012', 'postal_code_invalid'],
   ['province', 'Milano', 'province_invalid'],
   ['recipientCode', 'ABC', 'recipient_code_invalid'],
+  ['recipientCode', 'xxxxxxx', 'recipient_code_invalid'],
   ['pecAddress', 'rossi@pec', 'pec_address_invalid'],
 ])('refuses the %s "%s" as %s', (field, typedValue, expectedCode) => {
   expect(listErrors(buildBusinessDetails({ [field]: typedValue }))).toEqual([

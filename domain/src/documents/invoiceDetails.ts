@@ -12,6 +12,11 @@ const MAX_COMPANY_NAME_LENGTH = 80;
 const MAX_ADDRESS_PART_LENGTH = 60;
 const MAX_CODE_LENGTH = 40;
 
+/** SdI delivers to the PEC address, or else to the buyer's area of the Revenue Agency's site. */
+export const DEFAULT_RECIPIENT_CODE = '0000000';
+/** SdI rejects it for an Italian buyer. */
+export const FOREIGN_RECIPIENT_CODE = 'XXXXXXX';
+
 function createTextSchema(
   maxLength: number,
 ): z.ZodType<string, string | null | undefined> {
@@ -117,7 +122,11 @@ export function getInvoiceFieldRules({
     ...(isBusiness && {
       recipientCode: {
         isRequired: false,
-        format: createPatternFormat(/^[A-Z0-9]{7}$/, 'recipient_code_invalid'),
+        format: {
+          isValid: value =>
+            /^[A-Z0-9]{7}$/.test(value) && value !== FOREIGN_RECIPIENT_CODE,
+          errorCode: 'recipient_code_invalid',
+        },
       },
     }),
     pecAddress: {
@@ -127,9 +136,13 @@ export function getInvoiceFieldRules({
   };
 }
 
+/** Greek VAT numbers start with EL instead of the country's code. */
+export function getVatNumberPrefix(country: string): string {
+  return country === 'GR' ? 'EL' : country;
+}
+
 function removeCountryPrefix(vatNumber: string, country: string): string {
-  // Greek VAT numbers start with EL instead of the country's code.
-  const prefix = country === 'GR' ? 'EL' : country;
+  const prefix = getVatNumberPrefix(country);
   return vatNumber.startsWith(prefix)
     ? vatNumber.slice(prefix.length)
     : vatNumber;

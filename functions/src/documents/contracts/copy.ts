@@ -53,7 +53,7 @@ export const CONTRACT_COPY: Record<Language, typeof ENGLISH> = {
     event: 'Evento',
     includedKm: 'Chilometri inclusi',
     deposit: 'Cauzione',
-    freeCancellation: 'Cancelli gratis entro',
+    freeCancellation: 'Cancellabile gratis entro',
     payment: 'Pagamento',
     price: 'Prezzo',
     total: 'Totale, IVA inclusa',

@@ -1,4 +1,6 @@
 import {
+  DEFAULT_RECIPIENT_CODE,
+  FOREIGN_RECIPIENT_CODE,
   getTransmissionId,
   type InvoiceDetails,
   ITALY,
@@ -12,9 +14,6 @@ import type { NumberedInvoice } from './numberedInvoice';
 
 export const TRANSMISSION_FORMAT = 'FPR12';
 const ORDINARY_TAX_REGIME = 'RF01';
-/** SdI delivers to the PEC address, or else to the buyer's area of the Revenue Agency's site. */
-const DEFAULT_RECIPIENT_CODE = '0000000';
-const FOREIGN_RECIPIENT_CODE = 'XXXXXXX';
 const FOREIGN_POSTAL_CODE = '00000';
 /** SdI requires a tax id, and does not check a foreign one. */
 const FOREIGN_CONSUMER_TAX_ID = '99999999999';
@@ -55,17 +54,18 @@ export function buildTransmission({
   number,
   seller,
 }: NumberedInvoice): object {
+  const recipientCode =
+    buyer.country === ITALY
+      ? (buyer.recipientCode ?? DEFAULT_RECIPIENT_CODE)
+      : FOREIGN_RECIPIENT_CODE;
+  const pecAddress =
+    recipientCode === DEFAULT_RECIPIENT_CODE ? buyer.pecAddress : null;
   return {
     IdTrasmittente: { IdPaese: ITALY, IdCodice: seller.vatNumber },
     ProgressivoInvio: getTransmissionId(number),
     FormatoTrasmissione: TRANSMISSION_FORMAT,
-    CodiceDestinatario:
-      buyer.country === ITALY
-        ? (buyer.recipientCode ?? DEFAULT_RECIPIENT_CODE)
-        : FOREIGN_RECIPIENT_CODE,
-    PECDestinatario: buyer.recipientCode
-      ? undefined
-      : (buyer.pecAddress ?? undefined),
+    CodiceDestinatario: recipientCode,
+    PECDestinatario: pecAddress ?? undefined,
   };
 }
 

@@ -47,6 +47,16 @@ test('a credit note names the invoice that it corrects', async () => {
   expect(text).toContain('A storno della fattura 2027/000001');
 });
 
+test('a Greek VAT number has the prefix EL', async () => {
+  const buyer = buildBusinessDetails({ country: 'GR', vatNumber: '094259216' });
+
+  const text = readPdfText(
+    await renderInvoicePdf(buildIssuedInvoice({ buyer }), null),
+  );
+
+  expect(text).toContain('VAT no. EL094259216');
+});
+
 test('a receipt says that it is not a tax document', async () => {
   expect(readPdfText(await renderInvoicePdf(buildReceipt(), null))).toContain(
     'This is not a tax document.',

@@ -2,6 +2,7 @@ import {
   formatAmount,
   getCountryName,
   getInvoiceTitle,
+  getVatNumberPrefix,
   type Invoice,
   ITALY,
   splitVat,
@@ -40,7 +41,7 @@ function createBuyerRuns({ buyer, customer, language }: Invoice): TextRun[] {
       .join(' '),
     buyer.country === ITALY ? null : getCountryName(buyer.country, language),
     buyer.vatNumber &&
-      `${VAT_NUMBER_LABEL[language]} ${buyer.country}${buyer.vatNumber}`,
+      `${VAT_NUMBER_LABEL[language]} ${getVatNumberPrefix(buyer.country)}${buyer.vatNumber}`,
     buyer.invoiceTaxCode && `${copy.taxCode} ${buyer.invoiceTaxCode}`,
   ]);
 }

@@ -50,6 +50,11 @@ test.each([
     '0000000</CodiceDestinatario><PECDestinatario>a@pec.it<',
   ],
   [
+    'the recipient code 0000000 and a PEC address',
+    buildBusinessDetails({ recipientCode: '0000000', pecAddress: 'a@pec.it' }),
+    '0000000</CodiceDestinatario><PECDestinatario>a@pec.it<',
+  ],
+  [
     'a foreign address',
     buildForeignDetails(),
     'XXXXXXX</CodiceDestinatario></DatiTrasmissione>',
