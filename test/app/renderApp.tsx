@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, configure, render } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components';
@@ -52,7 +53,8 @@ async function renderInRuntime(
       </AppProviders>
     </SafeAreaProvider>,
   );
-  await act(async () => undefined);
+  // React Query delivers the first snapshots in a timer of 0 ms.
+  await act(() => setTimeout(0));
   return {
     services,
     device,

@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 
 // The library's own hook yields to the event loop before it unmounts, so timers would fire outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);

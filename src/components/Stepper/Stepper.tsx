@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { FormCell } from '../FormCard/FormCard';
 import { IconButton } from '../IconButton/IconButton';
@@ -24,6 +24,12 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation('common');
 
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    // VoiceOver ignores `aria-live`.
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <FormCell>
       <Text variant="overline" color="textSecondary">
@@ -35,9 +41,9 @@ export function Stepper({
           variant="tonal"
           label={t('stepper.decrease', { label })}
           disabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <Text aria-live="polite" variant="headline" tabular>
+        <Text variant="headline" tabular>
           {value}
         </Text>
         <IconButton
@@ -45,7 +51,7 @@ export function Stepper({
           variant="tonal"
           label={t('stepper.increase', { label })}
           disabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </FormCell>

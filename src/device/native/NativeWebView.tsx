@@ -32,7 +32,8 @@ export function NativeWebView({
     if (requestUrl.startsWith(RETURN_URL_PREFIX)) {
       onReturn?.(requestUrl);
     } else {
-      Linking.openURL(requestUrl).catch(onError);
+      // Without the banking app, the page stays open and offers its own web flow.
+      Linking.openURL(requestUrl).catch(() => undefined);
     }
     return false;
   }

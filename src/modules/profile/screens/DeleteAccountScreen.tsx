@@ -31,15 +31,17 @@ export function DeleteAccountScreen({
   const blockerQuery = useDeletionBlocker();
   const blocker = blockerQuery.data;
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetPresented, setIsSheetPresented] = useState(false);
 
   // The session also ends when the customer's document disappears, which covers a lost reply.
   const isDeleted = useUserId() === null && !deleteAccount.isIdle;
+  // iOS cannot pop a screen that is presenting a modal, so the sheet closes first.
   useEffect(() => {
-    if (isDeleted) {
+    if (isDeleted && !isSheetPresented) {
       showToast(t('deletion.done'), 'success');
       navigation.popToTop();
     }
-  }, [isDeleted, navigation, t]);
+  }, [isDeleted, isSheetPresented, navigation, t]);
 
   const footer = blocker ? (
     <Button
@@ -96,6 +98,8 @@ export function DeleteAccountScreen({
           deleteAccount.mutate({}, { onSuccess: () => void auth.signOut() })
         }
         onClose={() => setIsConfirming(false)}
+        onShow={() => setIsSheetPresented(true)}
+        onHidden={() => setIsSheetPresented(false)}
       />
     </Screen>
   );
