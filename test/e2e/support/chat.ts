@@ -43,16 +43,19 @@ export function replyAsAgent(agent, customer, reply) {
 
 /** Stores past messages, each `ageMs` old and already read unless it sets `state`. */
 export async function saveMessages(database, customer, messages) {
+  const nowMs = Date.now();
+  const batch = database.firestore.batch();
   for (const [index, { ageMs, ...fields }] of messages.entries()) {
     const message = buildMessage({
       id: `${customer.id}-${index}`,
       userId: customer.id,
-      sentAt: Date.now() - ageMs,
+      sentAt: nowMs - ageMs,
       state: 'read',
       ...fields,
     });
-    await database.getReference('messages', message.id).set(message);
+    batch.set(database.getReference('messages', message.id), message);
   }
+  await batch.commit();
 }
 
 /** Call before the app opens: the Firestore emulator can drop a write that coincides with a listener's start. */
