@@ -42,7 +42,8 @@ if (loginEmail) {
   await signInWithEmailAndPassword(auth, loginEmail, TEST_PASSWORD);
 }
 
-createRoot(getRootElement()).render(
+const root = createRoot(getRootElement());
+root.render(
   <App
     services={createServices(connection, clock)}
     device={device}
@@ -55,5 +56,6 @@ window.previewControls = {
   setClockOffsetMs,
   getUserId: () => auth.currentUser?.uid ?? null,
   subscribeToUser: listener => onAuthStateChanged(auth, listener),
+  unmountApp: () => root.unmount(),
 };
 window.parent.dispatchEvent(new Event(APP_STARTED_EVENT));

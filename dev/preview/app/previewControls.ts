@@ -7,6 +7,8 @@ export interface PreviewControls {
   /** The signed-in customer's id, or null for a guest. */
   getUserId: () => string | null;
   subscribeToUser: (listener: () => void) => () => void;
+  /** Stops the app, and with it its Firestore listeners. */
+  unmountApp: () => void;
 }
 
 declare global {
