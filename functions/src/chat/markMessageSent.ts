@@ -20,6 +20,8 @@ export function markMessageSent(
       await database.getReference('users', message.userId).get()
     ).data();
     if (!user) {
+      // The account was deleted while this message was being written.
+      transaction.delete(messageReference);
       return;
     }
     const threadReference = database.getReference('chatThreads', user.id);

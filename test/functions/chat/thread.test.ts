@@ -26,6 +26,12 @@ test('the trigger marks a new message as sent', async () => {
   expect(await readState('message-1')).toBe('sent');
 });
 
+test('the trigger deletes a message whose account no longer exists', async () => {
+  await receiveMessage({ userId: 'deleted-customer' });
+
+  expect(await backend.listAll('messages')).toEqual([]);
+});
+
 test('a redelivered trigger counts the message once', async () => {
   await receiveMessage();
   await markMessageSent(backend.context, 'message-1');
