@@ -1,4 +1,4 @@
-import type { Branch, Extra, Vehicle } from '@corsia/domain';
+import type { Branch, Vehicle } from '@corsia/domain';
 
 import { type LiveQuery, useLiveQuery } from './useLiveQuery';
 import { useServices } from './useServices';
@@ -17,15 +17,6 @@ export function useVehicles(): LiveQuery<Vehicle[]> {
   return useLiveQuery({
     queryKey: ['vehicles'],
     subscription: catalogue.subscribeToVehicles(),
-    isPersisted: true,
-  });
-}
-
-export function useExtras(): LiveQuery<Extra[]> {
-  const { catalogue } = useServices();
-  return useLiveQuery({
-    queryKey: ['extras'],
-    subscription: catalogue.subscribeToExtras(),
     isPersisted: true,
   });
 }

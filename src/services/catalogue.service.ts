@@ -1,4 +1,4 @@
-import type { Branch, Extra, Vehicle } from '@corsia/domain';
+import type { Branch, Vehicle } from '@corsia/domain';
 import { orderBy } from 'firebase/firestore';
 
 import type { FirebaseConnection } from './firebaseConnection';
@@ -7,7 +7,6 @@ import { subscribeToQuery, type Subscription } from './subscriptions';
 export interface CatalogueService {
   subscribeToBranches: () => Subscription<Branch[]>;
   subscribeToVehicles: () => Subscription<Vehicle[]>;
-  subscribeToExtras: () => Subscription<Extra[]>;
 }
 
 export function createCatalogueService({
@@ -18,6 +17,5 @@ export function createCatalogueService({
       subscribeToQuery(firestore, 'branches', orderBy('name')),
     subscribeToVehicles: () =>
       subscribeToQuery(firestore, 'vehicles', orderBy('dailyRateCents')),
-    subscribeToExtras: () => subscribeToQuery(firestore, 'extras'),
   };
 }
