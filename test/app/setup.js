@@ -10,7 +10,7 @@ jest.mock('react-native-localize', () => ({
 
 // The preset's Modal never reports the dismissal that iOS reports.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { Platform } = require('react-native');
+  const { Platform } = jest.requireActual('react-native');
   const { default: PresetModal } = jest.requireActual(
     '@react-native/jest-preset/jest/mocks/Modal',
   );
@@ -26,9 +26,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 
 // react-native-modal calls these two methods, which React Native keeps as deprecated no-ops.
-Object.defineProperty(require('react-native'), 'InteractionManager', {
-  value: {
-    createInteractionHandle: () => -1,
-    clearInteractionHandle: () => undefined,
+Object.defineProperty(
+  jest.requireActual('react-native'),
+  'InteractionManager',
+  {
+    value: {
+      createInteractionHandle: () => -1,
+      clearInteractionHandle: () => undefined,
+    },
   },
-});
+);
