@@ -1,4 +1,5 @@
 import { authRoutes } from '@/modules/auth/routes';
+import { bookAgainRoutes } from '@/modules/bookAgain/routes';
 import { bookingsRoutes } from '@/modules/bookings/routes';
 import { chatRoutes } from '@/modules/chat/routes';
 import { checkoutRoutes } from '@/modules/checkout/routes';
@@ -23,6 +24,7 @@ const moduleRoutes = [
   chatRoutes,
   profileRoutes,
   authRoutes,
+  bookAgainRoutes,
   checkoutRoutes,
   documentsRoutes,
   identityRoutes,

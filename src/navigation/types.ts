@@ -10,6 +10,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { AuthParamList } from '@/modules/auth/routes';
+import type { BookAgainParamList } from '@/modules/bookAgain/routes';
 import type { BookingsParamList } from '@/modules/bookings/routes';
 import type { CheckoutParamList } from '@/modules/checkout/routes';
 import type { ClubParamList } from '@/modules/club/routes';
@@ -32,6 +33,7 @@ export type TabParamList = {
 type StackParams = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AuthParamList &
+  BookAgainParamList &
   BookingsParamList &
   CheckoutParamList &
   ClubParamList &

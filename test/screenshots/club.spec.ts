@@ -148,7 +148,7 @@ test('Book again, rental', async ({
     }),
   );
   await page.getByRole('radio', { checked: false }).first().click();
-  await expect(page.getByText(t('club:bookAgain.soldOut'))).toBeVisible();
+  await expect(page.getByText(t('bookAgain:soldOut'))).toBeVisible();
   await captureScreen('book-again-sold-out');
 });
 
@@ -169,7 +169,7 @@ test('Book again, transfer', async ({
   await checkout.openBooking(booking);
   await captureScreen('book-again-booking');
 
-  await checkout.getButtonStartingWith(t('club:bookAgain.title')).click();
+  await checkout.getButtonStartingWith(t('bookAgain:title')).click();
   await expect(
     createClubSteps(page, t).getBookAgainContinueButton(),
   ).toBeEnabled();

@@ -1,11 +1,9 @@
 import type { ModuleRoutes } from '@/navigation/moduleRoutes';
 
-import { BookAgainScreen } from './screens/BookAgainScreen';
 import { ClubScreen } from './screens/ClubScreen';
 import { PointsHistoryScreen } from './screens/PointsHistoryScreen';
 
 export interface ClubParamList {
-  BookAgain: { bookingId: string };
   PointsHistory: undefined;
 }
 
@@ -16,8 +14,5 @@ export const clubRoutes: ModuleRoutes<ClubParamList> = {
     icon: 'ribbon-outline',
     activeIcon: 'ribbon',
   },
-  screens: [
-    { name: 'BookAgain', getComponent: () => BookAgainScreen },
-    { name: 'PointsHistory', getComponent: () => PointsHistoryScreen },
-  ],
+  screens: [{ name: 'PointsHistory', getComponent: () => PointsHistoryScreen }],
 };

@@ -38,7 +38,7 @@ export function createClubSteps(page, t) {
     },
     getBookAgainContinueButton: () =>
       page.getByRole('button', {
-        name: new RegExp(`^${t('club:bookAgain.continue', { price: '' })}`),
+        name: new RegExp(`^${t('bookAgain:continue', { price: '' })}`),
       }),
   };
 }

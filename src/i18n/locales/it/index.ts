@@ -1,4 +1,5 @@
 export { default as auth } from './auth.json';
+export { default as bookAgain } from './bookAgain.json';
 export { default as bookings } from './bookings.json';
 export { default as chat } from './chat.json';
 export { default as checkout } from './checkout.json';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Screen, StaleDataBanner } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
-import { BookAgainButton } from '@/modules/club/components/BookAgainButton';
+import { BookAgainButton } from '@/modules/bookAgain/components/BookAgainButton';
 import { BookingDocumentRows } from '@/modules/documents/components/BookingDocumentRows';
 import { TransferDetails } from '@/modules/transfer/components/TransferDetails';
 import { DepositCardNotice } from '@/modules/wallet/components/DepositCardNotice';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components';
+import { BookAgainCard } from '@/modules/bookAgain/components/BookAgainCard';
 import { NextTripCard } from '@/modules/bookings/components/NextTripCard';
 import { ResumeCheckoutCard } from '@/modules/checkout/components/ResumeCheckoutCard';
-import { BookAgainCard } from '@/modules/club/components/BookAgainCard';
 import { RentalSearchForm } from '@/modules/rental/components/RentalSearchForm';
 import { SubscriptionForm } from '@/modules/subscription/components/SubscriptionForm';
 import { TransferForm } from '@/modules/transfer/components/TransferForm';

@@ -10,13 +10,13 @@ export function BookAgainButton({
 }: {
   booking: Booking;
 }): ReactElement {
-  const { t } = useTranslation('club');
+  const { t } = useTranslation('bookAgain');
   const navigation = useNavigation();
 
   return (
     <Button
       icon="repeat"
-      label={t('bookAgain.title')}
+      label={t('title')}
       onPress={() =>
         navigation.navigate('BookAgain', { bookingId: booking.id })
       }

@@ -13,14 +13,14 @@ import { useRepeatedTripDescription } from '../hooks/useRepeatedTripDescription'
 import { proposeStartTime } from '../utils/repeatedTrip';
 
 function ProposedTrip({ booking }: { booking: Booking }): ReactElement {
-  const { t } = useTranslation('club');
+  const { t } = useTranslation('bookAgain');
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const { title, subtitle, artwork } = useRepeatedTripDescription(booking);
   const schedule = formatDateTime(proposeStartTime(booking, useNow(HOUR_MS)));
 
   return (
-    <Section title={t('bookAgain.title')}>
+    <Section title={t('title')}>
       <ListGroup>
         <ListRow
           leading={<VehicleImage {...artwork} style={styles.image} />}

@@ -33,7 +33,7 @@ export function RepeatedTripOffer({
 }: {
   booking: Booking;
 }): ReactElement {
-  const { t } = useTranslation(['club', 'common']);
+  const { t } = useTranslation(['bookAgain', 'common']);
   const { formatDay, formatPrice } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -57,7 +57,7 @@ export function RepeatedTripOffer({
 
   return (
     <Screen
-      title={t('bookAgain.title')}
+      title={t('title')}
       footer={
         <>
           <OfflineBanner />
@@ -75,16 +75,14 @@ export function RepeatedTripOffer({
             <Banner
               tone="warning"
               message={t(
-                booking.type === 'rental'
-                  ? 'bookAgain.soldOut'
-                  : 'bookAgain.noInstantPrice',
+                booking.type === 'rental' ? 'soldOut' : 'noInstantPrice',
               )}
             />
           )}
           <Button
             label={
               trip
-                ? t('bookAgain.continue', {
+                ? t('continue', {
                     price: formatPrice(sumAmounts(listTripPriceLines(trip))),
                   })
                 : t('common:actions.continue')
@@ -109,7 +107,7 @@ export function RepeatedTripOffer({
       </Card>
       <View style={styles.dates}>
         <TimeSlotRow
-          label={t('bookAgain.date')}
+          label={t('date')}
           slots={startTimes.map(formatDay)}
           value={formatDay(startAt)}
           onChange={selectDay}

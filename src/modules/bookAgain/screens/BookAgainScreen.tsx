@@ -11,14 +11,14 @@ import { RepeatedTripOffer } from '../components/RepeatedTripOffer';
 export function BookAgainScreen({
   route,
 }: RootScreenProps<'BookAgain'>): ReactElement {
-  const { t } = useTranslation('club');
+  const { t } = useTranslation('bookAgain');
   const bookingQuery = useBooking(route.params.bookingId);
 
   if (bookingQuery.data) {
     return <RepeatedTripOffer booking={bookingQuery.data} />;
   }
   return (
-    <Screen title={t('bookAgain.title')}>
+    <Screen title={t('title')}>
       <BookingContent query={bookingQuery}>{() => null}</BookingContent>
     </Screen>
   );

@@ -2,6 +2,7 @@ import {
   addRomeCalendarUnits,
   type Booking,
   countRomeCalendarDays,
+  getScheduledAt,
   type RentalBooking,
   type RentalSearch,
   type TransferBooking,
@@ -13,20 +14,17 @@ const DAYS_PER_WEEK = 7;
 const MIN_PROPOSED_LEAD_DAYS = 2;
 const OFFERED_DATE_COUNT = 14;
 
-/** The time that the customer entered: the landing time of an airport arrival, otherwise the pickup. */
-function getScheduledAt(booking: Booking): number {
-  return booking.type === 'rental'
-    ? booking.pickupAt
-    : (booking.trip.scheduledArrivalAt ?? booking.pickupAt);
+function getStartAt(booking: Booking): number {
+  return booking.type === 'rental' ? booking.pickupAt : getScheduledAt(booking);
 }
 
 /** The booking's time of day, `dayCount` dates after the date of `nowMs`. */
-function getTimeInDays(
+function getStartAtInDays(
   booking: Booking,
   nowMs: number,
   dayCount: number,
 ): number {
-  const scheduledAt = getScheduledAt(booking);
+  const scheduledAt = getStartAt(booking);
   return addRomeCalendarUnits(
     scheduledAt,
     countRomeCalendarDays(scheduledAt, nowMs) + dayCount,
@@ -36,14 +34,14 @@ function getTimeInDays(
 
 export function listStartTimes(booking: Booking, nowMs: number): number[] {
   return Array.from({ length: OFFERED_DATE_COUNT }, (_, index) =>
-    getTimeInDays(booking, nowMs, MIN_PROPOSED_LEAD_DAYS + index),
+    getStartAtInDays(booking, nowMs, MIN_PROPOSED_LEAD_DAYS + index),
   );
 }
 
 /** The first of `listStartTimes` that falls on the booking's weekday. */
 export function proposeStartTime(booking: Booking, nowMs: number): number {
-  const earliestAt = getTimeInDays(booking, nowMs, MIN_PROPOSED_LEAD_DAYS);
-  const scheduledAt = getScheduledAt(booking);
+  const earliestAt = getStartAtInDays(booking, nowMs, MIN_PROPOSED_LEAD_DAYS);
+  const scheduledAt = getStartAt(booking);
   const weekCount = Math.ceil(
     countRomeCalendarDays(scheduledAt, earliestAt) / DAYS_PER_WEEK,
   );

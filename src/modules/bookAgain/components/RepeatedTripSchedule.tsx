@@ -17,7 +17,7 @@ export function RepeatedTripSchedule({
   booking,
   startAt,
 }: RepeatedTripScheduleProps): ReactElement {
-  const { t } = useTranslation('club');
+  const { t } = useTranslation('bookAgain');
   const { formatDateTime } = useFormatters();
   const editTrip = useEditRepeatedTrip(booking, startAt);
 
@@ -28,18 +28,14 @@ export function RepeatedTripSchedule({
         <ListRow
           icon="calendar-outline"
           title={formatDateTime(startAt)}
-          value={t('bookAgain.rentalPickup')}
+          value={t('rentalPickup')}
         />
         <ListRow
           icon="return-down-back-outline"
           title={formatDateTime(returnAt)}
-          value={t('bookAgain.return')}
+          value={t('return')}
         />
-        <ListRow
-          icon="options-outline"
-          title={t('bookAgain.edit')}
-          onPress={editTrip}
-        />
+        <ListRow icon="options-outline" title={t('edit')} onPress={editTrip} />
       </ListGroup>
     );
   }
@@ -50,11 +46,11 @@ export function RepeatedTripSchedule({
       <ListRow
         icon={isArrival ? 'airplane-outline' : 'calendar-outline'}
         title={formatDateTime(startAt)}
-        value={t(isArrival ? 'bookAgain.landing' : 'bookAgain.pickup')}
+        value={t(isArrival ? 'landing' : 'pickup')}
       />
       <ListRow
         icon="options-outline"
-        title={t(isArrival ? 'bookAgain.editArrival' : 'bookAgain.edit')}
+        title={t(isArrival ? 'editArrival' : 'edit')}
         onPress={editTrip}
       />
     </ListGroup>

@@ -13,7 +13,7 @@ export function RepeatedTripPrice({
 }: {
   trip: CheckoutTrip;
 }): ReactElement {
-  const { t } = useTranslation('club');
+  const { t } = useTranslation('bookAgain');
   const { formatAmount } = useFormatters();
   const lines = listTripPriceLines(trip);
 
@@ -23,7 +23,7 @@ export function RepeatedTripPrice({
       <Divider />
       <AmountRow
         variant="total"
-        label={t('bookAgain.total')}
+        label={t('total')}
         value={formatAmount(sumAmounts(lines))}
       />
     </Card>
