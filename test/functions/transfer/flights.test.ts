@@ -112,6 +112,21 @@ describe('pollFlights', () => {
     ]);
   });
 
+  test('keeps the moved pickup when a landing is reported with no estimate', async () => {
+    await saveFlightBooking();
+    await pollWithReport(buildDelay(40));
+
+    await pollWithReport({
+      ...buildDelay(40),
+      status: 'landed',
+      estimatedArr: null,
+    });
+
+    expect((await readBooking()).pickupAt).toBe(
+      parseRomeTime('2027-01-12 00:45'),
+    );
+  });
+
   test('leaves the pickup once the driver has arrived', async () => {
     await saveFlightBooking({ status: 'arrived' });
 

@@ -9,6 +9,7 @@ import {
 import type { ServerContext } from '../../core/context';
 import { listDocuments } from '../../core/database';
 import { processEach } from '../../core/processEach';
+import { resolveEstimatedArrival } from './resolveEstimatedArrival';
 import { updateFlight } from './updateFlight';
 
 const HOURS_BEFORE_PICKUP = 36;
@@ -52,6 +53,7 @@ async function pollFlight(
       ? {
           ...report,
           id,
+          estimatedArr: resolveEstimatedArrival(report, stored),
           source: 'provider',
           updatedAt: context.clock.getNowMs(),
         }

@@ -8,6 +8,7 @@ import {
 
 import type { ServerContext } from '../../core/context';
 import { requireData } from '../../core/database';
+import { resolveEstimatedArrival } from './resolveEstimatedArrival';
 import { updateFlight } from './updateFlight';
 
 const MAX_EARLY_HOURS = 3;
@@ -64,10 +65,7 @@ export async function recordFlightStatus(
     flightNumber: tracked.flightNumber,
     date: tracked.date,
     scheduledArr: stored?.scheduledArr ?? tracked.scheduledArrivalAt,
-    // A late flight that lands keeps its last estimate, so that the pickup does not move back.
-    estimatedArr:
-      estimatedArr ??
-      (status === 'landed' ? (stored?.estimatedArr ?? null) : null),
+    estimatedArr: resolveEstimatedArrival({ status, estimatedArr }, stored),
     status,
     terminal: terminal ?? stored?.terminal ?? null,
     source: 'agent',
