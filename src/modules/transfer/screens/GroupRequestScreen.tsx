@@ -7,8 +7,7 @@ import {
   MAX_INSTANT_QUOTE_PASSENGERS,
   transferOperations,
 } from '@corsia/domain';
-import { nanoid } from '@reduxjs/toolkit';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -29,6 +28,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOperation } from '@/hooks/useOperation';
+import { useRequestId } from '@/hooks/useRequestId';
 import { useUserId } from '@/hooks/useUserId';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -60,7 +60,7 @@ export function GroupRequestScreen({
   const isSignedIn = useUserId() !== null;
   const partySummary = usePartySummary(search);
   const note = useAppSelector(selectTransferDraft).groupRequestNote;
-  const [requestId] = useState(() => `request-${nanoid()}`);
+  const [requestId] = useRequestId();
   const submission = useOperation('submitGroupRequest');
   const validateInput = useFormValidator(
     transferOperations.submitGroupRequest.inputSchema,
