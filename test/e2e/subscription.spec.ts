@@ -73,11 +73,10 @@ test("an agent's quote arrives in chat and is accepted", async ({
   customer,
   t,
 }) => {
-  const request = await requestSubscription(customer);
+  await quoteSubscription(agent, await requestSubscription(customer), 59_900);
   await app.open(customer);
-  await createChatDriver(page, t).open();
 
-  await quoteSubscription(agent, request, 59_900);
+  await createChatDriver(page, t).open();
   await page
     .getByRole('button', { name: t('chat:cardActions.viewQuote') })
     .click();

@@ -71,13 +71,16 @@ test('acceptance 7: a flight 40 minutes late moves the pickup by 40 minutes at t
     isAirportTransfer: true,
     flightNumber: createFlightNumber(),
   });
+  const flight = findTrackedFlight(booking);
+  await reportFakeFlight(flight, 'scheduled');
   await app.open(customer);
   await createTransferSteps(page, t).openBooking(booking.reference);
+  await expect(page.getByText('On time')).toBeVisible();
   await expect(
     page.getByText(`Pickup${formatMinutesAfterLanding(15)}`),
   ).toBeVisible();
 
-  await reportFakeFlight(findTrackedFlight(booking), 'delayed', 40);
+  await reportFakeFlight(flight, 'delayed', 40);
 
   await expect(page.getByText('40 min late')).toBeVisible();
   await expect(
@@ -121,15 +124,15 @@ test('a customer books a transfer to pay in person and follows the driver live',
     trip: { dropOff: { label: 'Via Roma 12, Como' } },
   });
   const ride = await startRide(agent, booking);
+  await ride.postPosition({ lat: 45.66, lng: 8.723 });
   await page.getByRole('button', { name: 'Follow your ride live' }).click();
   await expect(
     page.getByRole('heading', { name: 'Marco is on the way' }),
   ).toBeVisible();
-
-  await ride.postPosition({ lat: 45.66, lng: 8.723 });
   await expect(
     page.getByRole('timer', { name: 'Arriving in 13 min' }),
   ).toBeVisible();
+
   await ride.postPosition({ lat: 45.64, lng: 8.723 });
   await expect(
     page.getByRole('timer', { name: 'Arriving in 4 min' }),

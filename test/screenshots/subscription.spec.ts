@@ -1,4 +1,6 @@
+import { FIRESTORE_ORIGIN } from '../../dev/stack/addresses';
 import { getButton } from '../e2e/support/accountSteps';
+import { createChatDriver } from '../e2e/support/chat';
 import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
 import {
   createClubSteps,
@@ -57,4 +59,40 @@ test('requests', async ({ page, app, agent, customer, t, captureScreen }) => {
     page.getByText(t('subscription:nextStep.accepted')),
   ).toBeVisible();
   await captureScreen('accepted');
+});
+
+test('requests: loading, unreachable, then empty', async ({
+  page,
+  app,
+  agent,
+  customer,
+  database,
+  t,
+  captureScreen,
+}) => {
+  const request = await requestSubscription(customer);
+  await quoteSubscription(agent, request, 59_900);
+  await database.getReference('subscriptionRequests', request.id).delete();
+  await app.open(customer);
+  await createChatDriver(page, t).open();
+  const viewButton = getButton(page, t('chat:cardActions.viewQuote'));
+  await expect(viewButton).toBeVisible();
+
+  await page.route(`${FIRESTORE_ORIGIN}/**`, () => undefined);
+  await viewButton.click();
+  await captureScreen('requests-loading');
+
+  await expect(
+    page.getByRole('heading', { name: t('common:loadFailed') }),
+  ).toBeVisible();
+  await captureScreen('requests-error');
+
+  await page.unroute(`${FIRESTORE_ORIGIN}/**`);
+  await app.restart();
+  await createChatDriver(page, t).open();
+  await viewButton.click();
+  await expect(
+    page.getByText(t('subscription:requests.empty.title')),
+  ).toBeVisible();
+  await captureScreen('requests-empty');
 });

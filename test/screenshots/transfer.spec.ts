@@ -1,8 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { findTrackedFlight, HOUR_MS, MINUTE_MS } from '@corsia/domain';
 
 import { reportFakeFlight } from '../../dev/fakes/fakeFlightClient';
+import { getTimeInDays } from '../../dev/seed/getTimeInDays';
 import { bookTransfer, createFlightNumber } from '../e2e/support/bookTransfer';
+import { createChatDriver } from '../e2e/support/chat';
 import { createTransferSteps, startRide } from '../e2e/support/transferSteps';
+import { buildTransferSearch } from '../factories/transfer';
 import { expect, test } from './support';
 
 function bookAirportPickup(customer) {
@@ -17,6 +22,22 @@ function bookAirportPickup(customer) {
 async function closeSheet(page, t) {
   await page.getByRole('button', { name: t('common:actions.close') }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Leaves calls to `publicApi` unanswered. The returned function fails them, and all later ones. */
+async function holdPublicCalls(page) {
+  let failCalls;
+  const failureSignal = new Promise(resolve => {
+    failCalls = resolve;
+  });
+  await page.route('**/publicApi', async route => {
+    await failureSignal;
+    await route.fulfill({
+      headers: { 'access-control-allow-origin': '*' },
+      json: { error: { status: 'INTERNAL', message: 'INTERNAL' } },
+    });
+  });
+  return failCalls;
 }
 
 test('form', async ({ page, app, t, captureScreen }) => {
@@ -138,6 +159,72 @@ test('group request', async ({ page, app, customer, t, captureScreen }) => {
   await captureScreen('group-request-sent');
 });
 
+test('slow server, then a server error', async ({
+  page,
+  app,
+  t,
+  captureScreen,
+}) => {
+  const transfer = createTransferSteps(page, t);
+  await app.open();
+  await transfer.openForm('chauffeur');
+  await transfer.chooseAddress('pickup', 'colosseum', 'Colosseo');
+  await transfer.chooseAddress('dropOff', 'tivoli', 'Tivoli');
+
+  const failQuote = await holdPublicCalls(page);
+  await transfer.getButton('transfer:form.getQuote').click();
+  await captureScreen('form-busy');
+  failQuote();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen('form-server-error');
+
+  await transfer.getButton('transfer:address.dropOff').click();
+  const failSearch = await holdPublicCalls(page);
+  await transfer.getSearchBox().fill('firenze');
+  await captureScreen('address-loading');
+  failSearch();
+  await expect(transfer.getButton('common:actions.retry')).toBeVisible();
+  await captureScreen('address-server-error');
+});
+
+test("agent's quote", async ({
+  page,
+  app,
+  agent,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  const transfer = createTransferSteps(page, t);
+  const request = await customer.callApi('submitGroupRequest', {
+    requestId: randomUUID(),
+    search: buildTransferSearch({
+      mode: 'minibus',
+      passengers: 30,
+      scheduledAt: getTimeInDays(20),
+    }),
+  });
+  await agent.callApi('answerGroupRequest', {
+    groupRequestId: request.id,
+    vehicleClass: 'minibus',
+    totalCents: 54_000,
+  });
+  await app.open(customer);
+  await createChatDriver(page, t).open();
+
+  const failQuote = await holdPublicCalls(page);
+  await transfer.getButton('chat:cardActions.viewQuote').click();
+  await captureScreen('quote-loading');
+  failQuote();
+  await expect(transfer.getButton('common:actions.retry')).toBeVisible();
+  await captureScreen('quote-server-error');
+
+  await page.unroute('**/publicApi');
+  await transfer.getButton('common:actions.retry').click();
+  await expect(transfer.getContinueButton()).toBeEnabled();
+  await captureScreen('quote-from-agent');
+});
+
 test('flight', async ({ page, app, customer, t, captureScreen }) => {
   const transfer = createTransferSteps(page, t);
   const booking = await bookAirportPickup(customer);
@@ -171,13 +258,13 @@ test('live ride', async ({ page, app, agent, customer, t, captureScreen }) => {
   const transfer = createTransferSteps(page, t);
   const booking = await bookAirportPickup(customer);
   const ride = await startRide(agent, booking);
+  await ride.postPosition({ lat: 45.66, lng: 8.7 }, Date.now() - 4 * MINUTE_MS);
   await app.open(customer);
   await transfer.openBooking(booking.reference);
   await expect(transfer.getButton('transfer:details.followRide')).toBeVisible();
   await captureScreen('driver-on-the-way');
 
   await transfer.getButton('transfer:details.followRide').click();
-  await ride.postPosition({ lat: 45.66, lng: 8.7 }, Date.now() - 4 * MINUTE_MS);
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen('ride-stale');
 
