@@ -4,6 +4,7 @@ import {
   createBillingSteps,
   TYPED_INVOICE_DETAILS,
 } from './support/billingSteps';
+import { readStoredText } from './support/storedFiles';
 
 test('a contract is signed after scrolling to its end', async ({
   page,
@@ -70,4 +71,31 @@ test('a receipt becomes an invoice to share once the details are saved', async (
   await expect(page.getByRole('dialog', { name: 'Share' })).toContainText(
     /Corsia-\d{4}-\d{6}\.pdf/,
   );
+});
+
+test('after a restart offline, a receipt that was opened is readable', async ({
+  page,
+  app,
+  customer,
+  t,
+}) => {
+  const billing = createBillingSteps(page, t);
+  const receiptPage = billing.getInvoice('receipt').locator('canvas');
+  await app.open(customer);
+  const booking = await billing.openInvoicedBooking(customer);
+  await billing.openRow('Receipt');
+  await expect(receiptPage).toBeVisible();
+  // The query key ['invoice', invoiceId], as escaped JSON.
+  await expect
+    .poll(() => readStoredText(page))
+    .toContain(`"invoice\\",\\"${booking.id}`);
+
+  await app.goOffline();
+  await app.restart();
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await page.getByText('Past', { exact: true }).click();
+  await page.getByRole('button').filter({ hasText: booking.reference }).click();
+  await billing.openRow('Receipt');
+
+  await expect(receiptPage).toBeVisible();
 });

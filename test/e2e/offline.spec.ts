@@ -1,27 +1,7 @@
 import { FIRESTORE_ORIGIN, FUNCTIONS_ORIGIN } from '../../dev/stack/addresses';
 import { bookRental, expect, test } from './support';
 import { createChatDriver, replyAsAgent } from './support/chat';
-
-/** The preview's file storage, by path. It keeps each file as `{path, bytes}` in IndexedDB. */
-function readStoredFiles(page) {
-  return page.evaluate(async () => {
-    const awaitRequest = request =>
-      new Promise(
-        resolve => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await awaitRequest(indexedDB.open('corsia-files'));
-    const files = await awaitRequest(
-      database.transaction('files').objectStore('files').getAll(),
-    );
-    return Object.fromEntries(
-      files.map(({ path, bytes }) => [path, new TextDecoder().decode(bytes)]),
-    );
-  });
-}
-
-async function readStoredText(page) {
-  return JSON.stringify(await readStoredFiles(page));
-}
+import { readStoredFiles, readStoredText } from './support/storedFiles';
 
 /** Signs in, and waits until the phone has stored the booking, which the test has not opened. */
 async function openWithStoredBooking({ page, app, customer }) {

@@ -3,6 +3,7 @@ import { PAYMENT_PAGE_COPY } from '../../functions/src/wallet/paymentPage/copy';
 import { getButton } from '../e2e/support/accountSteps';
 import { createBillingSteps } from '../e2e/support/billingSteps';
 import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
+import { readStoredText } from '../e2e/support/storedFiles';
 import { bookRental, expect, test } from './support';
 
 test('adding a card', async ({
@@ -90,4 +91,44 @@ test('a rental paid with Revolut Pay', async ({
   await billing.getApproveButton().click();
   await page.getByText(t('wallet:deposit.title')).scrollIntoViewIfNeeded();
   await captureScreen('deposit-notice');
+});
+
+test('a payment page that does not load', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  const heldRequests = [];
+  await page.route('**/paymentPage?*', route => heldRequests.push(route));
+  await app.open(customer);
+  await createBillingSteps(page, t).openSavedCards();
+  await getButton(page, t('wallet:addCard')).click();
+  await expect.poll(() => heldRequests.length).toBe(1);
+  await captureScreen('page-loading');
+
+  await app.goOffline();
+  await expect(
+    page.getByText(t('wallet:paymentPage.failedTitle')),
+  ).toBeVisible();
+  await captureScreen('page-failed');
+});
+
+test('saved cards that do not load', async ({
+  page,
+  app,
+  customer,
+  t,
+  captureScreen,
+}) => {
+  await app.open(customer);
+  await expect.poll(() => readStoredText(page)).toContain(customer.email);
+  await app.goOffline();
+  await createBillingSteps(page, t).openSavedCards();
+
+  await expect(
+    page.getByRole('heading', { name: t('common:offline.title') }),
+  ).toBeVisible();
+  await captureScreen('not-stored');
 });

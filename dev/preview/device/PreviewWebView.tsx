@@ -1,17 +1,38 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { View } from 'react-native';
 import type { WebViewProps } from '@/device';
+import type { DeviceControls } from './deviceControls';
 
 const FRAME_STYLE = { flex: 1, border: 0 };
 
 export function PreviewWebView({
+  controls,
   url,
   accessibilityLabel,
   onLoad,
   onReturn,
+  onError,
   style,
-}: WebViewProps): ReactElement {
+}: WebViewProps & { controls: DeviceControls }): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const { isOnline } = useSyncExternalStore(
+    controls.subscribe,
+    controls.getState,
+  );
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  // An iframe reports no failure, and the simulated network does not cover it.
+  useEffect(() => {
+    if (!isOnline && !isLoaded) {
+      onError(new Error('Page load failed because isOnline is false'));
+    }
+  }, [isLoaded, isOnline, onError]);
 
   // A parent cannot observe an iframe's navigation, so the page posts its return URL instead.
   useEffect(() => {
@@ -35,7 +56,10 @@ export function PreviewWebView({
         src={url}
         title={accessibilityLabel}
         style={FRAME_STYLE}
-        onLoad={onLoad}
+        onLoad={() => {
+          setIsLoaded(true);
+          onLoad?.();
+        }}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import type { Device, PositionResult } from '@/device';
 import { PreviewCameraView } from './camera/PreviewCameraView';
 import { createFileStorage } from './createFileStorage';
@@ -44,6 +45,6 @@ export function createPreviewDevice(controls: DeviceControls): Device {
     share,
     MapView: PreviewMapView,
     PdfViewer: PreviewPdfViewer,
-    WebView: PreviewWebView,
+    WebView: props => createElement(PreviewWebView, { ...props, controls }),
   };
 }

@@ -41,6 +41,7 @@ export function createBillingSteps(page, t, language = 'en') {
         bookingId: booking.id,
         expectedFeeCents: booking.totalCents / 2,
       });
+      return booking;
     },
 
     async submitTestCard(cardName) {
