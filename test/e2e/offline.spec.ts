@@ -1,7 +1,7 @@
 import { FIRESTORE_ORIGIN, FUNCTIONS_ORIGIN } from '../../dev/stack/addresses';
 import { bookRental, expect, test } from './support';
 import { createChatDriver, replyAsAgent } from './support/chat';
-import { readStoredFiles, readStoredText } from './support/storedFiles';
+import { readStoredText } from './support/storedFiles';
 
 /** Signs in, and waits until the phone has stored the booking, which the test has not opened. */
 async function openWithStoredBooking({ page, app, customer }) {

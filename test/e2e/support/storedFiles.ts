@@ -1,5 +1,5 @@
 /** The preview's file storage, by path. It keeps each file as `{path, bytes}` in IndexedDB. */
-export function readStoredFiles(page) {
+function readStoredFiles(page) {
   return page.evaluate(async () => {
     const awaitRequest = request =>
       new Promise(
