@@ -138,7 +138,7 @@ test('an approval records the licence', async ({
 
   await steps.runAction('Approve', {
     'Licence number': 'mi7654321b',
-    'Valid until': '2040-05-20',
+    'Valid until': '20.5.2040',
   });
 
   await expect(steps.getPanel('Customer')).toContainText(

@@ -61,6 +61,10 @@ export function OperationDialog<
   // The operation's own write reaches the listeners before its reply, and is not a conflict.
   const isBusy = isPending || isSuccess;
 
+  // Offering to repeat the action here could charge or refund twice.
+  const isOutcomeUnknown =
+    error?.code === 'server_unreachable' && Boolean(blockingNotice);
+
   function validateValues(values: Values): object {
     return getFieldErrors(
       operations[operation].inputSchema,
@@ -102,8 +106,14 @@ export function OperationDialog<
         <Form noValidate onChange={() => setIsDiscardRequested(false)}>
           <div className="dialog-body">
             {children?.(formik.values)}
-            {error && <ErrorNotice error={error} />}
-            {!isBusy && blockingNotice}
+            {isOutcomeUnknown ? (
+              <Notice tone="warning">{t('common.form.outcomeUnknown')}</Notice>
+            ) : (
+              <>
+                {error && <ErrorNotice error={error} />}
+                {!isBusy && blockingNotice}
+              </>
+            )}
             {isDiscardRequested && (
               <Notice
                 tone="warning"

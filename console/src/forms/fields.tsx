@@ -1,6 +1,6 @@
 import './forms.css';
 
-import { useField } from 'formik';
+import { type FieldValidator, useField } from 'formik';
 import {
   type ComponentProps,
   type ReactElement,
@@ -17,6 +17,8 @@ interface FieldProps {
   name: string;
   label: string;
   hint?: string;
+  /** For a rule that the operation's schema cannot check. */
+  validate?: FieldValidator;
 }
 
 interface ControlProps {
@@ -40,12 +42,13 @@ function LabelledField({
   name,
   label,
   hint,
+  validate,
   children,
 }: FieldProps & {
   children: (controlProps: ControlProps) => ReactNode;
 }): ReactElement {
   const id = useId();
-  const [{ value }, meta, { setValue }] = useField<string>(name);
+  const [{ value }, meta, { setValue }] = useField<string>({ name, validate });
   const error = meta.touched ? meta.error : undefined;
 
   return (
@@ -80,11 +83,12 @@ export function TextField({
   name,
   label,
   hint,
+  validate,
   unit,
   ...inputProps
 }: TextFieldProps): ReactElement {
   return (
-    <LabelledField name={name} label={label} hint={hint}>
+    <LabelledField name={name} label={label} hint={hint} validate={validate}>
       {controlProps => (
         <div className="input-group">
           <input
@@ -141,7 +145,7 @@ export function SelectField({
 export function CheckboxField({
   name,
   label,
-}: Omit<FieldProps, 'hint'>): ReactElement {
+}: Pick<FieldProps, 'name' | 'label'>): ReactElement {
   const [{ checked, onChange }] = useField({ name, type: 'checkbox' });
   return (
     <label className="checkbox">

@@ -18,19 +18,31 @@ interface LoadedPages<Item> {
   hasMore: boolean;
 }
 
+interface Paging<Item> {
+  listHash: string;
+  maxCount: number;
+  /** Shown until the listener with the new `maxCount` reports. */
+  previousPages?: LoadedPages<Item>;
+}
+
 /** Every loaded page stays live. A different `listQuery` starts again from its first page. */
 export function useLiveList<Name extends CollectionName>(
   listQuery: ListQuery<Name>,
   pageSize = DEFAULT_PAGE_SIZE,
 ): LiveList<Collections[Name]> {
   const connection = useConnection();
-  const queryKey = ['list', listQuery, pageSize];
-  const queryHash = hashKey(queryKey);
-  const [paging, setPaging] = useState({ queryHash, maxCount: pageSize });
-  const maxCount = paging.queryHash === queryHash ? paging.maxCount : pageSize;
+  const listHash = hashKey([listQuery]);
+  const firstPage: Paging<Collections[Name]> = { listHash, maxCount: pageSize };
+  const [paging, setPaging] = useState(firstPage);
+  const { maxCount, previousPages } =
+    paging.listHash === listHash ? paging : firstPage;
 
-  const { data, error, refetch } = useLiveQuery<LoadedPages<Collections[Name]>>(
-    queryKey,
+  const {
+    data: pages = previousPages,
+    error,
+    refetch,
+  } = useLiveQuery<LoadedPages<Collections[Name]>>(
+    ['list', listQuery, maxCount],
     ({ onData, onError }) =>
       // The one additional document tells whether another page exists.
       subscribeToList(connection, listQuery, maxCount + 1, {
@@ -41,15 +53,19 @@ export function useLiveList<Name extends CollectionName>(
           }),
         onError,
       }),
-    maxCount,
   );
 
   return {
-    data: data?.items,
+    data: pages?.items,
     error,
     refetch,
-    hasMore: data?.hasMore ?? false,
-    loadMore: () => setPaging({ queryHash, maxCount: maxCount + pageSize }),
+    hasMore: pages?.hasMore ?? false,
+    loadMore: () =>
+      setPaging({
+        listHash,
+        maxCount: maxCount + pageSize,
+        previousPages: pages,
+      }),
   };
 }
 

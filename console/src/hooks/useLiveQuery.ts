@@ -19,14 +19,10 @@ export interface LiveQuery<Data> {
   refetch: () => void;
 }
 
-/**
- * Keeps `queryKey` current in the query cache. A change of `subscriptionKey` restarts the listener,
- * and keeps the data until the new listener reports.
- */
+/** Keeps `queryKey` current in the query cache. Callers with the same key must subscribe to the same data. */
 export function useLiveQuery<Data>(
   queryKey: QueryKey,
   subscribe: (observer: Observer<Data>) => () => void,
-  subscriptionKey?: number,
 ): LiveQuery<Data> {
   const queryClient = useQueryClient();
   const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
@@ -62,7 +58,7 @@ export function useLiveQuery<Data>(
       setError(null);
     };
   });
-  useEffect(() => startListener(), [queryHash, subscriptionKey, retryCount]);
+  useEffect(() => startListener(), [queryHash, retryCount]);
 
   return { data, error, refetch: () => setRetryCount(count => count + 1) };
 }

@@ -1,4 +1,4 @@
-import type { OperationInput, OperationResult } from '@corsia/domain';
+import type { ApiError, OperationInput, OperationResult } from '@corsia/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import {
@@ -10,7 +10,7 @@ import { useConnection } from './useConnection';
 export function useOperation<Name extends AgentOperationName>(
   operation: Name,
   options?: { onSuccess: () => void },
-): UseMutationResult<OperationResult<Name>, Error, OperationInput<Name>> {
+): UseMutationResult<OperationResult<Name>, ApiError, OperationInput<Name>> {
   const connection = useConnection();
   return useMutation({
     ...options,

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { StoredPhoto } from '../../components/StoredPhoto';
+import { parseDate } from '../../forms/dateText';
 import {
   CheckboxField,
   FieldGrid,
@@ -55,7 +56,12 @@ export function ApprovalDialog({
         checkId: check.id,
         decision: {
           status: 'verified' as const,
-          licence: includesLicence ? decision.licence : null,
+          licence: includesLicence
+            ? {
+                number: decision.licence.number,
+                expiryDate: parseDate(decision.licence.expiryDate),
+              }
+            : null,
         },
       })}
     >
@@ -77,7 +83,7 @@ export function ApprovalDialog({
                   />
                   <TextField
                     name="decision.licence.expiryDate"
-                    type="date"
+                    hint={t('common.form.dateHint')}
                     label={t('identity.approve.licenceExpiry')}
                   />
                 </FieldGrid>

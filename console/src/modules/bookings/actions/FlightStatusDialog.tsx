@@ -1,4 +1,6 @@
 import {
+  addRomeCalendarUnits,
+  DATE_PATTERN,
   findTrackedFlight,
   FLIGHT_STATES,
   type FlightState,
@@ -6,25 +8,28 @@ import {
   MINUTE_MS,
   parseRomeTime,
   PICKUP_AFTER_LANDING_MINUTES,
+  TIME_PATTERN,
 } from '@corsia/domain';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseTimeOfDay } from '../../../forms/dateText';
 import {
   createOptions,
   FieldGrid,
   SelectField,
   TextField,
 } from '../../../forms/fields';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { ActionDialog, type ActionDialogProps } from './ActionDialog';
 
-const DATE_TIME_INPUT_PATTERN = 'YYYY-MM-DDTHH:mm';
-/** A `datetime-local` input also reports a year that is only partly typed, such as 0002. */
-const COMPLETE_DATE_TIME_PATTERN = /^2\d{3}-\d\d-\d\dT\d\d:\d\d$/;
+/** Relative to the scheduled date. They cover every estimate that the server accepts. */
+const ARRIVAL_DAY_OFFSETS = [-1, 0, 1, 2];
 
 interface FlightValues {
   status: FlightState;
-  estimatedArr: string;
+  arrivalDate: string;
+  arrivalTime: string;
   terminal: string;
 }
 
@@ -34,11 +39,52 @@ function hasArrivalTime(status: FlightState): boolean {
 
 function parseArrivalTime({
   status,
-  estimatedArr,
+  arrivalDate,
+  arrivalTime,
 }: FlightValues): number | null {
-  return hasArrivalTime(status) && COMPLETE_DATE_TIME_PATTERN.test(estimatedArr)
-    ? parseRomeTime(estimatedArr.replace('T', ' '))
+  const timeOfDay = parseTimeOfDay(arrivalTime);
+  return hasArrivalTime(status) && timeOfDay
+    ? parseRomeTime(`${arrivalDate} ${timeOfDay}`)
     : null;
+}
+
+function ArrivalFields({
+  scheduledArrivalAt,
+}: {
+  scheduledArrivalAt: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dateOptions = ARRIVAL_DAY_OFFSETS.map(dayOffset => {
+    const dateMs = addRomeCalendarUnits(scheduledArrivalAt, dayOffset, 'day');
+    return {
+      value: formatRomeTime(dateMs, DATE_PATTERN),
+      label: formatDate(dateMs),
+    };
+  });
+  return (
+    <>
+      <FieldGrid>
+        <SelectField
+          name="arrivalDate"
+          label={t('bookings.actions.recordFlightStatus.arrivalDate')}
+          options={dateOptions}
+        />
+        <TextField
+          name="arrivalTime"
+          label={t('bookings.actions.recordFlightStatus.arrival')}
+          validate={(text: string) =>
+            parseTimeOfDay(text) ? undefined : t('common.form.timeInvalid')
+          }
+        />
+      </FieldGrid>
+      <p className="secondary">
+        {t('bookings.actions.recordFlightStatus.arrivalHint', {
+          minutes: PICKUP_AFTER_LANDING_MINUTES,
+        })}
+      </p>
+    </>
+  );
 }
 
 export function FlightStatusDialog(props: ActionDialogProps): ReactNode {
@@ -52,7 +98,8 @@ export function FlightStatusDialog(props: ActionDialogProps): ReactNode {
     booking.pickupAt - PICKUP_AFTER_LANDING_MINUTES * MINUTE_MS;
   const initialValues: FlightValues = {
     status: 'delayed',
-    estimatedArr: formatRomeTime(expectedArrivalAt, DATE_TIME_INPUT_PATTERN),
+    arrivalDate: formatRomeTime(expectedArrivalAt, DATE_PATTERN),
+    arrivalTime: formatRomeTime(expectedArrivalAt, TIME_PATTERN),
     terminal: '',
   };
 
@@ -62,8 +109,9 @@ export function FlightStatusDialog(props: ActionDialogProps): ReactNode {
       operation="recordFlightStatus"
       initialValues={initialValues}
       buildInput={values => ({
-        ...values,
         bookingId: booking.id,
+        status: values.status,
+        terminal: values.terminal,
         estimatedArr: parseArrivalTime(values),
       })}
     >
@@ -85,14 +133,7 @@ export function FlightStatusDialog(props: ActionDialogProps): ReactNode {
             />
           </FieldGrid>
           {hasArrivalTime(status) && (
-            <TextField
-              name="estimatedArr"
-              type="datetime-local"
-              label={t('bookings.actions.recordFlightStatus.arrival')}
-              hint={t('bookings.actions.recordFlightStatus.arrivalHint', {
-                minutes: PICKUP_AFTER_LANDING_MINUTES,
-              })}
-            />
+            <ArrivalFields scheduledArrivalAt={flight.scheduledArrivalAt} />
           )}
         </>
       )}

@@ -77,8 +77,7 @@ export function AllBookingsPage(): ReactElement {
           />
           <CalendarFilter
             label={t('bookings.all.date')}
-            value={date}
-            schema={dateSchema}
+            date={date}
             onChange={setDate}
           />
         </Toolbar>
