@@ -34,7 +34,11 @@ export function createPlaywrightConfig(testDir, phonesByName) {
       screenshot: 'only-on-failure',
       launchOptions: {
         executablePath: findChromiumPath(),
-        args: ['--disable-background-networking'],
+        args: [
+          '--disable-background-networking',
+          // No test request leaves this computer.
+          '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+        ],
       },
     },
     projects: Object.entries(phonesByName).flatMap(([name, use]) => [
