@@ -100,7 +100,8 @@ export function createFunctions(
   }
 
   functions.onBookingWritten = onDocumentWritten(
-    { region, document: 'bookings/{bookingId}', retry: true },
+    // Rendering PDFs can exceed the default 256 MiB.
+    { region, document: 'bookings/{bookingId}', retry: true, memory: '512MiB' },
     async event => {
       const previous = readBooking(event.data?.before);
       const current = readBooking(event.data?.after);
