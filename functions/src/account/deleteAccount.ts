@@ -1,5 +1,5 @@
 import { type AccountDeletion, ApiError } from '@corsia/domain';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { CustomerContext } from '../core/context';
 import { requireData } from '../core/database';
