@@ -37,7 +37,11 @@ export function App({ connection, i18n }: AppProps): ReactElement {
               {email => <ConsoleRoutes agentEmail={email} />}
             </SessionGate>
           </BrowserRouter>
-          <Toaster theme="system" position="bottom-center" />
+          <Toaster
+            theme="system"
+            position="bottom-right"
+            style={{ fontFamily: 'inherit' }}
+          />
         </QueryClientProvider>
       </I18nextProvider>
     </ConnectionContext>
