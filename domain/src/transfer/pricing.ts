@@ -100,10 +100,3 @@ export function listClassOffers({
     return totalCents === undefined ? [] : [{ vehicleClass, totalCents }];
   });
 }
-
-export function isQuoteExpired(
-  { expiresAt }: Pick<Quote, 'expiresAt'>,
-  nowMs: number,
-): boolean {
-  return nowMs >= expiresAt;
-}

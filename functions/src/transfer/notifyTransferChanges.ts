@@ -1,10 +1,25 @@
-import { type ChatCard, MINUTE_MS, type TransferBooking } from '@corsia/domain';
+import {
+  calculatePickupAfterLanding,
+  type ChatCard,
+  MINUTE_MS,
+  type TransferBooking,
+} from '@corsia/domain';
 
 import type { BookingListener } from '../core/feature';
 import { notifyCustomer } from '../notifications/notifyCustomer';
 
 /** Estimates drift by a minute or two at every poll, which is not worth an email. */
 const MIN_NOTIFIED_SHIFT_MS = 5 * MINUTE_MS;
+/** Smaller shifts are reported each time that they add up to this much. */
+const DELAY_STEP_MS = 15 * MINUTE_MS;
+
+function countDelaySteps({ pickupAt, trip }: TransferBooking): number {
+  const bookedPickupAt =
+    trip.scheduledArrivalAt === null
+      ? pickupAt
+      : calculatePickupAfterLanding(trip.scheduledArrivalAt);
+  return Math.trunc((pickupAt - bookedPickupAt) / DELAY_STEP_MS);
+}
 
 function findScheduleCard(
   previous: TransferBooking,
@@ -28,7 +43,8 @@ function findScheduleCard(
       : { kind: 'flight_cancelled', bookingId, reference, flightNumber };
   }
   return previous.isFlightCancelled ||
-    Math.abs(pickupAt - previous.pickupAt) >= MIN_NOTIFIED_SHIFT_MS
+    Math.abs(pickupAt - previous.pickupAt) >= MIN_NOTIFIED_SHIFT_MS ||
+    countDelaySteps(current) !== countDelaySteps(previous)
     ? { kind: 'flight_changed', bookingId, reference, flightNumber, pickupAt }
     : null;
 }

@@ -291,3 +291,14 @@ describe('changeTransferTime', () => {
     });
   });
 });
+
+test('notifies the customer once small shifts add up to a quarter of an hour', async () => {
+  await saveFlightBooking();
+  await pollWithReport(buildDelay(12));
+
+  const cards = await listFlightCards(() => pollWithReport(buildDelay(15)));
+
+  expect(cards).toMatchObject([
+    { kind: 'flight_changed', pickupAt: parseRomeTime('2027-01-12 00:20') },
+  ]);
+});
