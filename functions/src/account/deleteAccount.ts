@@ -3,7 +3,7 @@ import { logger } from 'firebase-functions/logger';
 
 import type { CustomerContext } from '../core/context';
 import { requireData } from '../core/database';
-import { describeError } from '../core/describeError';
+import { redactError } from '../core/redactError';
 import { advanceDeletion } from './deletion/advanceDeletion';
 import { findDeletionBlocker } from './deletion/findDeletionBlocker';
 
@@ -44,7 +44,7 @@ export async function deleteAccount(context: CustomerContext): Promise<null> {
   await advanceDeletion(context, deletion).catch((error: unknown) => {
     logger.error('account deletion was interrupted', {
       userId: deletion.id,
-      ...describeError(error),
+      ...redactError(error),
     });
   });
   return null;

@@ -2,7 +2,7 @@ import type { Booking, Payment } from '@corsia/domain';
 import { logger } from 'firebase-functions/logger';
 
 import type { ServerContext } from '../core/context';
-import { describeError } from '../core/describeError';
+import { redactError } from '../core/redactError';
 import type { PaymentIntent } from '../providers/paymentProvider';
 import { createPaymentPageUrl } from '../wallet/paymentSession';
 import { syncSavedCards } from '../wallet/syncSavedCards';
@@ -38,7 +38,7 @@ async function storeNewCard(
   } catch (error) {
     logger.warn('saved cards were not synchronized', {
       userId,
-      ...describeError(error),
+      ...redactError(error),
     });
   }
 }

@@ -4,7 +4,7 @@ import type { Booking } from '@corsia/domain';
 import { logger } from 'firebase-functions/logger';
 
 import type { ServerContext } from '../core/context';
-import { describeError } from '../core/describeError';
+import { redactError } from '../core/redactError';
 import { changeBooking } from './changeBooking';
 import { type BookingUpdate, readProviderUpdates } from './providerUpdates';
 import { type PaymentContext, runPaymentAction } from './runPaymentAction';
@@ -83,7 +83,7 @@ export async function reconcileBooking(
   } catch (error) {
     logger.warn('payment reconciliation failed', {
       bookingId: booking.id,
-      ...describeError(error),
+      ...redactError(error),
     });
     return recordUpdates(context, booking.id, [countFailure]);
   }

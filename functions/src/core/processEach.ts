@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import { readPages } from './database';
-import { describeError } from './describeError';
+import { redactError } from './redactError';
 
 const CONCURRENCY = 5;
 
@@ -22,7 +22,7 @@ export async function processEach<Item extends { id: string }>(
         logger.error('job item failed', {
           jobName,
           itemId: item.id,
-          ...describeError(error),
+          ...redactError(error),
         });
       }
     }

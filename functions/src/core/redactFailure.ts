@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/https';
 
-import { describeError } from './describeError';
+import { redactError } from './redactError';
 
 /** The runtime logs an unexpected error verbatim, so it is logged here and replaced with an empty one. */
 export async function redactFailure<Result>(
@@ -13,7 +13,7 @@ export async function redactFailure<Result>(
     if (error instanceof HttpsError) {
       throw error;
     }
-    logger.error('function failed', describeError(error));
+    logger.error('function failed', redactError(error));
     throw new HttpsError('internal', 'INTERNAL');
   }
 }

@@ -13,7 +13,7 @@ import { logger } from 'firebase-functions/logger';
 
 import type { CustomerContext } from '../core/context';
 import { encodeChanges, requireData } from '../core/database';
-import { describeError } from '../core/describeError';
+import { redactError } from '../core/redactError';
 import { consumeHourlyLimit, type HourlyLimit } from '../core/rateLimit';
 import { attachPhotos } from '../files/attachPhotos';
 
@@ -111,7 +111,7 @@ export async function submitIdentityCheck(
       .catch((error: unknown) => {
         logger.warn('identity verification did not start', {
           checkId,
-          ...describeError(error),
+          ...redactError(error),
         });
       });
   }

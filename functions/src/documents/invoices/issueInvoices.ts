@@ -3,7 +3,7 @@ import { logger } from 'firebase-functions/logger';
 
 import type { ServerContext } from '../../core/context';
 import { readPages, requireData } from '../../core/database';
-import { describeError } from '../../core/describeError';
+import { redactError } from '../../core/redactError';
 import { saveFile } from '../../files/saveFile';
 import { notifyCustomer } from '../../notifications/notifyCustomer';
 import { assignInvoiceNumber } from './assignInvoiceNumber';
@@ -147,7 +147,7 @@ export async function issueInvoices(
     } catch (error) {
       logger.error('invoice stays queued', {
         invoiceId: invoice.id,
-        ...describeError(error),
+        ...redactError(error),
       });
     }
   }

@@ -2,7 +2,7 @@ import type { FlightStatus, ParsedInput } from '@corsia/domain';
 import { logger } from 'firebase-functions/logger';
 
 import type { PublicContext } from '../../core/context';
-import { describeError } from '../../core/describeError';
+import { redactError } from '../../core/redactError';
 import { consumeHourlyLimit, type HourlyLimit } from '../../core/rateLimit';
 
 const LOOKUP_LIMIT: HourlyLimit = {
@@ -24,7 +24,7 @@ export async function lookUpFlight(
   try {
     return await context.flightProvider.getStatus(flightNumber, date);
   } catch (error) {
-    logger.warn('flight lookup failed', describeError(error));
+    logger.warn('flight lookup failed', redactError(error));
     return null;
   }
 }

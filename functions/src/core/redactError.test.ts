@@ -1,4 +1,4 @@
-import { describeError } from './describeError';
+import { redactError } from './redactError';
 
 test.each([
   [
@@ -27,25 +27,25 @@ test.each([
     'Error: [redacted] is an invalid header value',
   ],
 ])('redacts %s', (_, message, reason) => {
-  expect(describeError(new Error(message)).reason).toBe(reason);
+  expect(redactError(new Error(message)).reason).toBe(reason);
 });
 
 test('keeps the path of a provider request', () => {
   const error = new Error('POST /api/orders returned 503');
 
-  expect(describeError(error).reason).toBe(
+  expect(redactError(error).reason).toBe(
     'Error: POST /api/orders returned 503',
   );
 });
 
 test('lists the stack frames without the message', () => {
-  const { stackFrames } = describeError(new Error('refused\n  at Via Roma 1'));
+  const { stackFrames } = redactError(new Error('refused\n  at Via Roma 1'));
 
-  expect(stackFrames[0]).toContain('describeError.test.ts');
+  expect(stackFrames[0]).toContain('redactError.test.ts');
 });
 
 test('describes a rejection that is not an Error', () => {
-  expect(describeError(undefined)).toEqual({
+  expect(redactError(undefined)).toEqual({
     reason: 'undefined',
     stackFrames: [],
   });
