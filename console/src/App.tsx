@@ -1,10 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { BrowserRouter } from 'react-router';
 import { Toaster } from 'sonner';
 
+import { CrashNotice } from './components/CrashNotice';
 import { ConnectionContext } from './hooks/useConnection';
 import { SessionGate } from './modules/auth/SessionGate';
 import { ConsoleRoutes } from './navigation/ConsoleRoutes';
@@ -32,11 +34,13 @@ export function App({ connection, i18n }: AppProps): ReactElement {
     <ConnectionContext value={connection}>
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
-          <BrowserRouter>
-            <SessionGate>
-              {email => <ConsoleRoutes agentEmail={email} />}
-            </SessionGate>
-          </BrowserRouter>
+          <ErrorBoundary fallback={<CrashNotice />}>
+            <BrowserRouter>
+              <SessionGate>
+                {email => <ConsoleRoutes agentEmail={email} />}
+              </SessionGate>
+            </BrowserRouter>
+          </ErrorBoundary>
           <Toaster
             theme="system"
             position="bottom-right"
