@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,6 +15,9 @@ import { createFakeServices } from './fakeServices';
 
 // The first render of a screen also loads its modules, which takes longer than the default of 1 s.
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query otherwise notifies from a timer, so a test could act on a screen that has not updated yet.
+notifyManager.setScheduler(queueMicrotask);
 
 const runtimes = [];
 
