@@ -15,7 +15,7 @@ import {
 export interface Observer<Data> {
   /** Receives only data that the server has confirmed. */
   onData: (data: Data) => void;
-  /** The listener is out of touch with the server, and calls `onData` again when it is back. */
+  /** The listener is disconnected from the server, and calls `onData` again on reconnection. */
   onDisconnect: () => void;
   /** The listener has stopped. */
   onError: (error: Error) => void;

@@ -68,7 +68,7 @@ test("a shared code earns the inviter 1,000 points when the friend's trip comple
 }) => {
   const club = createClubSteps(page, t);
   const checkout = createCheckoutSteps(page, t);
-  const friend = await createCustomer({ firstName: 'Luca' });
+  const invitee = await createCustomer({ firstName: 'Luca' });
   await app.open(inviter);
   await club.openClub();
   await getButton(page, 'Share').click();
@@ -76,7 +76,7 @@ test("a shared code earns the inviter 1,000 points when the friend's trip comple
     .getByRole('dialog', { name: 'Share' })
     .innerText();
 
-  await app.open(friend);
+  await app.open(invitee);
   await checkout.bookFromHome();
   await checkout.getButtonStartingWith('Add a referral or reward code').click();
   await getField(page, 'Referral or reward code').fill(
@@ -86,7 +86,7 @@ test("a shared code earns the inviter 1,000 points when the friend's trip comple
   await getButton(page, 'Confirm · €134').click();
   await expect(checkout.getConfirmationHeading()).toBeVisible();
   const [booking] = await listDocuments(
-    database.getCollection('bookings').where('userId', '==', friend.id),
+    database.getCollection('bookings').where('userId', '==', invitee.id),
   );
   await completeRental(agent, booking);
 

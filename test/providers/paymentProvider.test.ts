@@ -261,7 +261,7 @@ describe.each([
   describe.each(['before', 'after'])(
     'repeating a call that failed %s taking effect',
     timing => {
-      async function failAndRepeat(method, ...parameters) {
+      async function callAgainAfterFault(method, ...parameters) {
         harness.injectFault({ method, timing });
         await expect(provider[method](...parameters)).rejects.toMatchObject(
           UNAVAILABLE,
@@ -276,23 +276,24 @@ describe.each([
           initiator: 'customer',
         };
 
-        expect((await failAndRepeat('confirmIntent', id, charge)).state).toBe(
-          'authorized',
-        );
+        expect(
+          (await callAgainAfterFault('confirmIntent', id, charge)).state,
+        ).toBe('authorized');
       });
 
       test('captures once', async () => {
         const { id } = await harness.payIntent();
 
         expect(
-          (await failAndRepeat('capturePayment', id, 7_200)).capturedCents,
+          (await callAgainAfterFault('capturePayment', id, 7_200))
+            .capturedCents,
         ).toBe(7_200);
       });
 
       test('cancels', async () => {
         const { id } = await harness.payIntent();
 
-        expect((await failAndRepeat('cancelIntent', id)).state).toBe(
+        expect((await callAgainAfterFault('cancelIntent', id)).state).toBe(
           'cancelled',
         );
       });
@@ -300,7 +301,7 @@ describe.each([
       test('refunds once, leaving the other half refundable', async () => {
         const { id } = await harness.captureIntent();
 
-        await failAndRepeat('refundPayment', id, {
+        await callAgainAfterFault('refundPayment', id, {
           reference: 'refund-1',
           amountCents: 7_200,
         });

@@ -21,7 +21,7 @@ import {
 
 const rules = setUpRules();
 
-const EVERYONE = ['guest', 'owner', 'other', 'agent'];
+const ALL_ROLES = ['guest', 'owner', 'other', 'agent'];
 const OWNER_AND_AGENT = ['owner', 'agent'];
 
 const SERVER_ONLY = {
@@ -34,9 +34,9 @@ const SERVER_ONLY = {
 };
 const PUBLIC = {
   ...SERVER_ONLY,
-  get: EVERYONE,
-  listOwn: EVERYONE,
-  listAll: EVERYONE,
+  get: ALL_ROLES,
+  listOwn: ALL_ROLES,
+  listAll: ALL_ROLES,
 };
 const AGENT_ONLY = {
   ...SERVER_ONLY,
@@ -91,11 +91,11 @@ const OPERATIONS = {
 
 async function listAllowedRoles(collectionName, runOperation) {
   const outcomes = await Promise.all(
-    EVERYONE.map(role =>
+    ALL_ROLES.map(role =>
       isAllowed(runOperation(collection(rules.clients[role], collectionName))),
     ),
   );
-  return EVERYONE.filter((_role, index) => outcomes[index]);
+  return ALL_ROLES.filter((_role, index) => outcomes[index]);
 }
 
 async function measureAccess(collectionName) {

@@ -3,7 +3,7 @@ import {
   revokeAgentRole,
 } from '../../../functions/src/account/agentRole';
 import { setUpTestBackend } from '../support/testBackend';
-import { saveCustomerWithLogin } from './accountHelpers';
+import { saveCustomerWithLogin } from './accountSteps';
 
 const backend = setUpTestBackend();
 

@@ -11,7 +11,7 @@ import {
   readLatestCode,
   readTokenUserId,
   saveCustomerWithLogin,
-} from './accountHelpers';
+} from './accountSteps';
 
 const backend = setUpTestBackend();
 

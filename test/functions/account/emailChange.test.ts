@@ -3,7 +3,7 @@ import {
   getIncorrectCode,
   readLatestCode,
   saveCustomerWithLogin,
-} from './accountHelpers';
+} from './accountSteps';
 
 const backend = setUpTestBackend();
 

@@ -10,7 +10,7 @@ import {
   readLatestCode,
   readTokenUserId,
   saveCustomerWithLogin,
-} from './accountHelpers';
+} from './accountSteps';
 
 const backend = setUpTestBackend();
 

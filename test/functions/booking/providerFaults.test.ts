@@ -11,7 +11,7 @@ jest.mock('../../../functions/src/documents/invoices/issueInvoices');
 const backend = setUpTestBackend();
 const driver = setUpBookingDriver(backend);
 
-/** Two runs: one in which the injected fault may strike, and one that finishes the step. */
+/** Two runs: one in which the injected fault may occur, and one that finishes the step. */
 async function finishInterruptedSteps(booking) {
   await driver.runJobAfter(MINUTE_MS, booking);
   return driver.runJobAfter(MINUTE_MS, booking);
@@ -22,7 +22,7 @@ async function bookRental(overrides) {
 }
 
 /** An agent repeats a handover whose deposit was left pending. */
-async function handOver(booking) {
+async function handOverWithRetry(booking) {
   try {
     return await driver.handOver(booking);
   } catch (error) {
@@ -43,7 +43,7 @@ const SCENARIOS = [
     ],
     expected: { chargedCents: 25_100, refundedCents: 4_400 },
     async run() {
-      const handedOver = await handOver(await bookRental());
+      const handedOver = await handOverWithRetry(await bookRental());
       const returned = await driver.returnRental(handedOver, {
         odometerKm: 10_680,
       });

@@ -9,7 +9,7 @@ import fc from 'fast-check';
 
 import { CUSTOMER_ID, setUpBookingDriver } from '../support/bookingDriver';
 import { setUpTestBackend } from '../support/testBackend';
-import { redeemReward, REWARD } from './support';
+import { redeemReward, REWARD } from './clubSteps';
 
 const backend = setUpTestBackend();
 const driver = setUpBookingDriver(backend);

@@ -4,7 +4,7 @@ import {
   setUpBookingDriver,
 } from '../support/bookingDriver';
 import { setUpTestBackend } from '../support/testBackend';
-import { INVITER } from './support';
+import { INVITER } from './clubSteps';
 
 const backend = setUpTestBackend();
 const driver = setUpBookingDriver(backend);

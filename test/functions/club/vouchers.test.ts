@@ -2,7 +2,7 @@ import { HOUR_MS } from '@corsia/domain';
 
 import { listOutcomes, setUpBookingDriver } from '../support/bookingDriver';
 import { setUpTestBackend } from '../support/testBackend';
-import { redeemReward, REWARD } from './support';
+import { redeemReward, REWARD } from './clubSteps';
 
 const backend = setUpTestBackend();
 const driver = setUpBookingDriver(backend);

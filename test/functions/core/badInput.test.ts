@@ -76,9 +76,9 @@ async function listUnexpectedOutcomes(allowedOutcomes, listReplacements) {
   );
   const unexpectedOutcomes = [];
   for (const [index, field] of fields.entries()) {
-    const sample = (arbitrary, numRuns) =>
+    const generateSamples = (arbitrary, numRuns) =>
       fc.sample(arbitrary, { seed: SEED + index, numRuns });
-    for (const replacement of listReplacements(field, sample)) {
+    for (const replacement of listReplacements(field, generateSamples)) {
       const outcome = await getOutcome(
         field.operation,
         field.replace(replacement),
@@ -105,11 +105,11 @@ async function readUpdateTimes() {
     .map(({ ref, updateTime }) => `${ref.path} ${updateTime.valueOf()}`);
 }
 
-function listWronglyTypedValues({ value }, sample) {
+function listWronglyTypedValues({ value }, generateSamples) {
   const otherTypes = Object.entries(ARBITRARY_BY_TYPE)
     .filter(([type]) => type !== getJsonType(value))
     .map(([, arbitrary]) => arbitrary);
-  return sample(fc.oneof(...otherTypes), 2);
+  return generateSamples(fc.oneof(...otherTypes), 2);
 }
 
 function listOversizedValues({ value }) {
@@ -121,14 +121,14 @@ function listOversizedValues({ value }) {
   return valuesByType[getJsonType(value)]?.() ?? [];
 }
 
-function listUnknownIds({ operation, path }, sample) {
+function listUnknownIds({ operation, path }, generateSamples) {
   const namesDocument = /(?<!request)Id$|Ids\.\d$|\.id$/.test(path);
   return namesDocument && !OPERATIONS_ACCEPTING_UNKNOWN_IDS.includes(operation)
-    ? sample(fc.uuid(), 1)
+    ? generateSamples(fc.uuid(), 1)
     : [];
 }
 
-function listMalformedValues({ value }, sample) {
+function listMalformedValues({ value }, generateSamples) {
   const arbitraryByType = {
     number: fc.oneof(fc.constantFrom(0, -1, 0.5), fc.maxSafeInteger()),
     string: fc.oneof(
@@ -137,7 +137,7 @@ function listMalformedValues({ value }, sample) {
     ),
   };
   const arbitrary = arbitraryByType[getJsonType(value)];
-  return arbitrary ? sample(arbitrary, 3) : [];
+  return arbitrary ? generateSamples(arbitrary, 3) : [];
 }
 
 beforeEach(() =>

@@ -10,7 +10,7 @@ import { JPEG_BASE64 } from '../../factories/chat';
 import { buildSubscriptionTerms } from '../../factories/subscription';
 import { NOW_MS } from '../../factories/time';
 import { buildTransferSearch } from '../../factories/transfer';
-import { REWARD } from '../club/support';
+import { REWARD } from '../club/clubSteps';
 
 const requestId = 'request-0001';
 const bookingId = 'booking-1';

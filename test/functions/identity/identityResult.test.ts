@@ -10,7 +10,7 @@ import {
   submitCheck,
   UNVERIFIED_FIELDS,
   USER_ID,
-} from './identityHelpers';
+} from './identitySteps';
 
 const backend = setUpTestBackend();
 

@@ -7,7 +7,7 @@ import {
   UNVERIFIED_FIELDS,
   uploadPhotos,
   USER_ID,
-} from './identityHelpers';
+} from './identitySteps';
 
 const backend = setUpTestBackend();
 

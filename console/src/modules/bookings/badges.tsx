@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type Tone } from '../../components/Badge';
-import type { Concern } from './concerns';
+import type { BookingAlert } from './alerts';
 
 const STATUS_TONES: Record<BookingStatus, Tone> = {
   pending_payment: 'warning',
@@ -17,7 +17,7 @@ const STATUS_TONES: Record<BookingStatus, Tone> = {
   no_show: 'error',
 };
 
-export const CONCERN_TONES: Record<Concern, Tone> = {
+export const ALERT_TONES: Record<BookingAlert, Tone> = {
   payment_step_failed: 'error',
   refund_failed: 'error',
   flight_cancelled: 'error',
@@ -41,11 +41,11 @@ export function BookingStatusBadge({
   );
 }
 
-export function ConcernBadge({ concern }: { concern: Concern }): ReactElement {
+export function AlertBadge({ alert }: { alert: BookingAlert }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Badge tone={CONCERN_TONES[concern]}>
-      {t(`bookings.concerns.${concern}.label`)}
+    <Badge tone={ALERT_TONES[alert]}>
+      {t(`bookings.alerts.${alert}.label`)}
     </Badge>
   );
 }

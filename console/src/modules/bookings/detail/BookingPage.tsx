@@ -12,8 +12,8 @@ import { DocumentContent } from '../../../components/QueryContent';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
 import { useNow } from '../../../hooks/useNow';
 import { BookingActions } from '../actions/BookingActions';
-import { BookingStatusBadge, CONCERN_TONES } from '../badges';
-import { listConcerns } from '../concerns';
+import { listAlerts } from '../alerts';
+import { ALERT_TONES, BookingStatusBadge } from '../badges';
 import { DocumentsPanel } from './DocumentsPanel';
 import { MoneyPanel } from './MoneyPanel';
 import { RentalPanel } from './RentalPanel';
@@ -38,9 +38,9 @@ function BookingView({ booking }: { booking: Booking }): ReactElement {
         actions={<BookingActions booking={booking} />}
       />
       <PageBody>
-        {listConcerns(booking, nowMs).map(concern => (
-          <Notice key={concern} tone={CONCERN_TONES[concern]}>
-            {t(`bookings.concerns.${concern}.advice`)}
+        {listAlerts(booking, nowMs).map(alert => (
+          <Notice key={alert} tone={ALERT_TONES[alert]}>
+            {t(`bookings.alerts.${alert}.advice`)}
           </Notice>
         ))}
         <div className="detail-columns">

@@ -18,8 +18,8 @@ import { ListContent } from '../../../components/QueryContent';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { LiveList } from '../../../hooks/useLiveList';
 import { useNow } from '../../../hooks/useNow';
-import { BookingStatusBadge, ConcernBadge } from '../badges';
-import { listConcerns } from '../concerns';
+import { listAlerts } from '../alerts';
+import { AlertBadge, BookingStatusBadge } from '../badges';
 import { getTripTitle } from '../getTripTitle';
 
 interface BookingTablePanelProps {
@@ -126,8 +126,8 @@ export function BookingTablePanel({
       renderCell: booking => (
         <span className="inline-group">
           <BookingStatusBadge status={booking.status} />
-          {listConcerns(booking, nowMs).map(concern => (
-            <ConcernBadge key={concern} concern={concern} />
+          {listAlerts(booking, nowMs).map(alert => (
+            <AlertBadge key={alert} alert={alert} />
           ))}
         </span>
       ),

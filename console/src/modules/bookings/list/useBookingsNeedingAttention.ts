@@ -6,17 +6,17 @@ import {
   useLiveList,
 } from '../../../hooks/useLiveList';
 import { useNow } from '../../../hooks/useNow';
-import { ATTENTION_HORIZON_MS, selectBookingsWithConcerns } from '../concerns';
+import { ATTENTION_WINDOW_MS, selectBookingsWithAlerts } from '../alerts';
 import { getDayStartMs } from '../queries';
 
-/** Most of the coming pickups have no concern, so their pages are larger than a list's. */
+/** Most of the coming pickups have no alert, so their pages are larger than a list's. */
 const CANDIDATE_PAGE_SIZE = 200;
 
 export function useBookingsNeedingAttention(): LiveList<Booking> {
   const nowMs = useNow();
   // The bounds are whole days, so that the listeners do not restart as time passes.
   const pickupBound = new Date(
-    getDayStartMs(nowMs + ATTENTION_HORIZON_MS + DAY_MS),
+    getDayStartMs(nowMs + ATTENTION_WINDOW_MS + DAY_MS),
   );
   const returnBound = new Date(getDayStartMs(nowMs, 1));
 
@@ -54,6 +54,6 @@ export function useBookingsNeedingAttention(): LiveList<Booking> {
 
   return {
     ...candidates,
-    data: candidates.data && selectBookingsWithConcerns(candidates.data, nowMs),
+    data: candidates.data && selectBookingsWithAlerts(candidates.data, nowMs),
   };
 }

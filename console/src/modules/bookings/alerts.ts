@@ -7,7 +7,7 @@ import {
 } from '@corsia/domain';
 
 /** How long before its pickup a transfer's missing driver needs attention. */
-export const ATTENTION_HORIZON_MS = 48 * HOUR_MS;
+export const ATTENTION_WINDOW_MS = 48 * HOUR_MS;
 
 function hasLateFlight(booking: Booking): boolean {
   if (booking.type === 'rental' || booking.trip.scheduledArrivalAt === null) {
@@ -22,7 +22,7 @@ function hasLateFlight(booking: Booking): boolean {
 }
 
 /** Most urgent first. */
-const CONCERNS = [
+const ALERTS = [
   'payment_step_failed',
   'refund_failed',
   'flight_cancelled',
@@ -32,10 +32,10 @@ const CONCERNS = [
   'flight_late',
   'unpaid_fee',
 ] as const;
-export type Concern = (typeof CONCERNS)[number];
+export type BookingAlert = (typeof ALERTS)[number];
 
-const CONCERN_CONDITIONS: Record<
-  Concern,
+const ALERT_CONDITIONS: Record<
+  BookingAlert,
   (booking: Booking, nowMs: number) => boolean
 > = {
   payment_step_failed: booking =>
@@ -46,7 +46,7 @@ const CONCERN_CONDITIONS: Record<
     booking.type !== 'rental' &&
     booking.status === 'confirmed' &&
     !booking.isFlightCancelled &&
-    booking.pickupAt < nowMs + ATTENTION_HORIZON_MS,
+    booking.pickupAt < nowMs + ATTENTION_WINDOW_MS,
   return_overdue: (booking, nowMs) =>
     booking.type === 'rental' &&
     booking.status === 'in_progress' &&
@@ -59,27 +59,23 @@ const CONCERN_CONDITIONS: Record<
 };
 
 /** The reasons why `booking` needs an agent, most urgent first. */
-export function listConcerns(booking: Booking, nowMs: number): Concern[] {
-  return CONCERNS.filter(concern =>
-    CONCERN_CONDITIONS[concern](booking, nowMs),
-  );
+export function listAlerts(booking: Booking, nowMs: number): BookingAlert[] {
+  return ALERTS.filter(alert => ALERT_CONDITIONS[alert](booking, nowMs));
 }
 
-/** The bookings that have a concern, by urgency and then by pickup time. */
-export function selectBookingsWithConcerns(
+/** The bookings that have an alert, by urgency and then by pickup time. */
+export function selectBookingsWithAlerts(
   bookings: Booking[],
   nowMs: number,
 ): Booking[] {
-  function getUrgencyRank(booking: Booking): number {
-    return CONCERNS.findIndex(concern =>
-      CONCERN_CONDITIONS[concern](booking, nowMs),
-    );
+  function getPriorityIndex(booking: Booking): number {
+    return ALERTS.findIndex(alert => ALERT_CONDITIONS[alert](booking, nowMs));
   }
   return bookings
-    .filter(booking => getUrgencyRank(booking) >= 0)
+    .filter(booking => getPriorityIndex(booking) >= 0)
     .toSorted(
       (first, second) =>
-        getUrgencyRank(first) - getUrgencyRank(second) ||
+        getPriorityIndex(first) - getPriorityIndex(second) ||
         first.pickupAt - second.pickupAt,
     );
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../../test/factories/booking';
 import { NOW_MS } from '../../../../test/factories/time';
 import { buildTransferTrip } from '../../../../test/factories/transfer';
-import { listConcerns, selectBookingsWithConcerns } from './concerns';
+import { listAlerts, selectBookingsWithAlerts } from './alerts';
 
 function buildArrival(pickupAfterLandingMinutes, overrides) {
   const scheduledArrivalAt = NOW_MS + 5 * HOUR_MS;
@@ -67,11 +67,11 @@ test.each([
     buildTransferBooking({ status: 'no_show', hasUnpaidFee: true }),
     ['unpaid_fee'],
   ],
-])('lists the concerns of %s', (_description, booking, expectedConcerns) => {
-  expect(listConcerns(booking, NOW_MS)).toEqual(expectedConcerns);
+])('lists the alerts of %s', (_description, booking, expectedAlerts) => {
+  expect(listAlerts(booking, NOW_MS)).toEqual(expectedAlerts);
 });
 
-test('keeps the bookings with a concern, by urgency and then by pickup time', () => {
+test('keeps the bookings with an alert, by urgency and then by pickup time', () => {
   const bookings = [
     buildRentalBooking({ id: 'as-planned' }),
     buildTransferBooking({ id: 'later', pickupAt: NOW_MS + 5 * HOUR_MS }),
@@ -83,6 +83,6 @@ test('keeps the bookings with a concern, by urgency and then by pickup time', ()
   ];
 
   expect(
-    selectBookingsWithConcerns(bookings, NOW_MS).map(({ id }) => id),
+    selectBookingsWithAlerts(bookings, NOW_MS).map(({ id }) => id),
   ).toEqual(['failed', 'sooner', 'later']);
 });
