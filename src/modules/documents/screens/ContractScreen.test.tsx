@@ -134,3 +134,12 @@ test('shows a fresh download of an unreadable file after Retry', async () => {
 
   expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
 });
+
+test('offers no signature for an unreadable file', async () => {
+  await renderContract();
+  await findAcceptButton();
+
+  fireEvent(screen.getByTestId('pdf-viewer'), 'error', new Error('truncated'));
+
+  expect(screen.queryByRole('button', { name: 'I accept' })).toBeNull();
+});

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, QueryContent, Screen } from '@/components';
-import { useStoredFile } from '@/hooks/useStoredFile';
 import { useBooking } from '@/modules/bookings/hooks/useBooking';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -10,6 +9,7 @@ import { ContractFooter } from '../components/ContractFooter';
 import { DocumentSkeleton } from '../components/DocumentSkeleton';
 import { DocumentViewer } from '../components/DocumentViewer';
 import { useContract } from '../hooks/useContract';
+import { useDocumentFile } from '../hooks/useDocumentFile';
 import { useDocumentShare } from '../hooks/useDocumentShare';
 
 export function ContractScreen({
@@ -20,8 +20,8 @@ export function ContractScreen({
   const contractQuery = useContract(bookingId);
   const contract = contractQuery.data;
   const booking = useBooking(bookingId).data;
-  const file = useStoredFile(contract?.fileId ?? null, 'pdf');
-  const uri = file.data;
+  const file = useDocumentFile(contract?.fileId ?? null);
+  const uri = file.readableUri;
   const shareDocument = useDocumentShare();
   // A reissued contract is another file, which has to be read again.
   const [finishedFileId, setFinishedFileId] = useState<string | null>(null);

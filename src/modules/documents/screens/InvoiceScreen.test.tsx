@@ -66,3 +66,12 @@ test('says that a queued invoice is being prepared', async () => {
     await screen.findByText("We're preparing your invoice"),
   ).toBeOnTheScreen();
 });
+
+test('does not offer to share an unreadable file', async () => {
+  await renderInvoice(buildIssuedInvoice());
+  await screen.findByRole('button', { name: 'Share' });
+
+  fireEvent(screen.getByTestId('pdf-viewer'), 'error', new Error('truncated'));
+
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+});

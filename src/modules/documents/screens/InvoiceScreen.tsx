@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, EmptyState, QueryContent, Screen } from '@/components';
-import { useStoredFile } from '@/hooks/useStoredFile';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { DocumentSkeleton } from '../components/DocumentSkeleton';
 import { DocumentViewer } from '../components/DocumentViewer';
+import { useDocumentFile } from '../hooks/useDocumentFile';
 import { useDocumentShare } from '../hooks/useDocumentShare';
 import { useInvoice } from '../hooks/useInvoices';
 
@@ -18,8 +18,8 @@ export function InvoiceScreen({
   const { t } = useTranslation(['documents', 'common']);
   const invoiceQuery = useInvoice(route.params.invoiceId);
   const invoice = invoiceQuery.data;
-  const file = useStoredFile(invoice?.pdfFileId ?? null, 'pdf');
-  const uri = file.data;
+  const file = useDocumentFile(invoice?.pdfFileId ?? null);
+  const uri = file.readableUri;
   const shareDocument = useDocumentShare();
   const title = t(
     `invoice.titles.${invoice ? getInvoiceTitle(invoice) : 'invoice'}`,
