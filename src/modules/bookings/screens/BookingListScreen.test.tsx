@@ -68,3 +68,19 @@ test('opens a listed booking before its own listener reports', async () => {
 
   expect(await screen.findByText('Rental K7M2QX')).toBeOnTheScreen();
 });
+
+test('says "No trips yet" when both lists are empty', async () => {
+  await renderBookings([], []);
+
+  expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+});
+
+test('does not say "No trips yet" before the past trips have loaded', async () => {
+  await renderApp({
+    tab: 'Bookings',
+    user: buildUser(),
+    snapshots: { subscribeToUpcomingBookings: [] },
+  });
+
+  expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
+});

@@ -51,8 +51,8 @@ export function BookingListScreen({
     );
   }
 
-  const hasAnyBooking = PERIODS.some(name => queries[name].data?.length);
-  const emptyKey = hasAnyBooking ? period : 'any';
+  const hasNoBookings = PERIODS.every(name => queries[name].data?.length === 0);
+  const emptyKey = hasNoBookings ? 'any' : period;
 
   return (
     <Screen largeTitle={t('list.title')} scrollable={false} padded={false}>
