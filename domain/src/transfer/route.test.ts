@@ -32,7 +32,7 @@ const POINTS = {
   Garda: [45.576, 10.708],
 };
 
-function estimateBetween(originName, destinationName) {
+function estimateRouteByNames(originName, destinationName) {
   const getPoint = name => ({ lat: POINTS[name][0], lng: POINTS[name][1] });
   return estimateRoute(getPoint(originName), getPoint(destinationName));
 }
@@ -61,7 +61,7 @@ describe.each([
   ['Palermo airport', 'San Vito Lo Capo', 80, 70],
   ['Salò', 'Garda', 52, 60],
 ])('%s to %s', (originName, destinationName, roadKm, roadMinutes) => {
-  const { distanceKm, durationMin } = estimateBetween(
+  const { distanceKm, durationMin } = estimateRouteByNames(
     originName,
     destinationName,
   );
@@ -76,13 +76,13 @@ describe.each([
 });
 
 test('gives the same estimate in both directions', () => {
-  expect(estimateBetween('Sorrento', 'Rome')).toEqual(
-    estimateBetween('Rome', 'Sorrento'),
+  expect(estimateRouteByNames('Sorrento', 'Rome')).toEqual(
+    estimateRouteByNames('Rome', 'Sorrento'),
   );
 });
 
 test('gives at least 1 km and 1 minute', () => {
-  expect(estimateBetween('Milan', 'Milan')).toEqual({
+  expect(estimateRouteByNames('Milan', 'Milan')).toEqual({
     distanceKm: 1,
     durationMin: 1,
   });

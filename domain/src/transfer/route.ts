@@ -116,7 +116,7 @@ const SPEED_BANDS = [
 
 const MINUTES_PER_HOUR = 60;
 
-function findHardestTerrain(points: Coordinates[]): Terrain {
+function findMaxDetourTerrain(points: Coordinates[]): Terrain {
   return DETOUR_ZONES.filter(zone =>
     points.some(point => isInsideCircle(point, zone)),
   ).reduce<Terrain>(
@@ -139,7 +139,7 @@ export function estimateRoute(
   destination: Coordinates,
 ): RouteEstimate {
   const overlandKm = calculateOverlandKm(origin, destination);
-  const terrain = findHardestTerrain([origin, destination]);
+  const terrain = findMaxDetourTerrain([origin, destination]);
   const zoneKm = Math.min(overlandKm, terrain.reachKm);
   const zoneRoadKm = zoneKm * terrain.detourFactor;
   const roadKm =

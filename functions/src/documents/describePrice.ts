@@ -22,7 +22,9 @@ const ONE_WAY_FEE_NAME = {
 const DISCOUNT_NAME = { en: 'Discount', it: 'Sconto' };
 const REFUND_NAME = { en: 'Refund', it: 'Rimborso' };
 
-function localize(createText: (language: Language) => string): LocalizedText {
+function createLocalizedText(
+  createText: (language: Language) => string,
+): LocalizedText {
   return { en: createText('en'), it: createText('it') };
 }
 
@@ -49,7 +51,9 @@ function describeLine(
 /** The lines add up to the amount payable. */
 export function describeBookingPrice(booking: Booking): InvoiceLine[] {
   const lines = booking.priceLines.map(line => ({
-    description: localize(language => describeLine(booking, line, language)),
+    description: createLocalizedText(language =>
+      describeLine(booking, line, language),
+    ),
     amountCents: line.amountCents,
   }));
   return booking.discountCents > 0
@@ -69,7 +73,7 @@ export function describeSettlement(
     const name = getChargeName(booking, reason);
     if (kind === 'refund') {
       return {
-        description: localize(
+        description: createLocalizedText(
           language => `${REFUND_NAME[language]}: ${name[language]}`,
         ),
         amountCents,

@@ -1,14 +1,14 @@
 import type { identityOperations } from '@corsia/domain';
 
 import type { Feature } from '../core/feature';
-import { identityCallback } from './identityCallback';
+import { receiveIdentityResult } from './receiveIdentityResult';
 import { pollIdentityChecks } from './pollIdentityChecks';
 import { recordIdentityResult } from './recordIdentityResult';
 import { submitIdentityCheck } from './submitIdentityCheck';
 
 export const identityFeature: Feature<typeof identityOperations> = {
   handlers: { decideIdentityCheck: recordIdentityResult, submitIdentityCheck },
-  endpoints: { identityCallback },
+  endpoints: { identityCallback: receiveIdentityResult },
   jobs: {
     pollIdentityChecks: {
       schedule: 'every 15 minutes',

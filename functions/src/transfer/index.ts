@@ -16,7 +16,7 @@ import { deleteUnusedQuotes } from './quotes/deleteUnusedQuotes';
 import { getQuote } from './quotes/getQuote';
 import { assignDriver } from './rides/assignDriver';
 import { deleteFinishedRide } from './rides/deleteFinishedRide';
-import { driverPosition } from './rides/driverPosition';
+import { receiveDriverPosition } from './rides/receiveDriverPosition';
 import { getDriverAccess } from './rides/getDriverAccess';
 import { searchAddresses } from './searchAddresses';
 
@@ -42,7 +42,7 @@ export const transferFeature: Feature<typeof transferOperations> = {
     },
     pollFlights: { schedule: 'every 5 minutes', run: pollFlights },
   },
-  endpoints: { driverPosition },
+  endpoints: { driverPosition: receiveDriverPosition },
   bookingListeners: [
     deleteFinishedRide,
     markGroupRequestBooked,

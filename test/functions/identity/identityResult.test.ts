@@ -1,6 +1,6 @@
 import { DAY_MS, parseRomeTime } from '@corsia/domain';
 
-import { identityCallback } from '../../../functions/src/identity/identityCallback';
+import { receiveIdentityResult } from '../../../functions/src/identity/receiveIdentityResult';
 import { setUpTestBackend } from '../support/testBackend';
 import { TEST_SETTINGS } from '../support/testSettings';
 import {
@@ -30,7 +30,7 @@ async function postCallback(
     body: { checkId, decision },
   };
   const response = { status: jest.fn().mockReturnThis(), json: jest.fn() };
-  await identityCallback(backend.context, request, response);
+  await receiveIdentityResult(backend.context, request, response);
   return response.status.mock.calls[0][0];
 }
 

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@corsia/domain';
 
-import { driverPosition } from '../../../functions/src/transfer/rides/driverPosition';
+import { receiveDriverPosition } from '../../../functions/src/transfer/rides/receiveDriverPosition';
 import { buildTransferBooking } from '../../factories/booking';
 import { NOW_MS } from '../../factories/time';
 import { setUpTestBackend } from '../support/testBackend';
@@ -39,7 +39,7 @@ async function postPosition(token, overrides = {}) {
     get: () => `Bearer ${token}`,
   };
   const response = { status: jest.fn().mockReturnThis(), json: jest.fn() };
-  await driverPosition(backend.context, request, response);
+  await receiveDriverPosition(backend.context, request, response);
   return response.status.mock.calls[0][0];
 }
 
@@ -86,13 +86,13 @@ describe('assignDriver', () => {
   });
 });
 
-test('driverPosition refuses a position before the driver sets off', async () => {
+test('receiveDriverPosition refuses a position before the driver sets off', async () => {
   await assignDriver();
 
   expect(await postPosition(await getToken())).toBe(409);
 });
 
-describe('driverPosition, with the driver on the way', () => {
+describe('receiveDriverPosition, with the driver on the way', () => {
   let token;
 
   beforeEach(async () => {

@@ -8,7 +8,7 @@ import { renderContractPdf } from './renderContractPdf';
 
 const { seller } = TEST_SETTINGS;
 
-function withName(firstName, lastName) {
+function createNameOverrides(firstName, lastName) {
   return {
     customer: { ...buildRentalBooking().customer, firstName, lastName },
   };
@@ -20,7 +20,7 @@ describe('an English rental contract', () => {
   beforeAll(async () => {
     const booking = buildRentalBooking({
       discountCents: 1_000,
-      ...withName('Łukasz Żółć', '<b>&"'),
+      ...createNameOverrides('Łukasz Żółć', '<b>&"'),
     });
     text = readPdfText(await renderContractPdf(booking, seller));
   });
@@ -54,7 +54,7 @@ describe('an Italian transfer contract', () => {
   beforeAll(async () => {
     const booking = buildTransferBooking({
       language: 'it',
-      ...withName("Niccolò D'Alò", '王'),
+      ...createNameOverrides("Niccolò D'Alò", '王'),
     });
     text = readPdfText(await renderContractPdf(booking, seller));
   });

@@ -19,13 +19,13 @@ import { renderPdf } from '../pdf/renderPdf';
 import { COLORS, type Pdf, type TextRun } from '../pdf/typography';
 import { formatDocumentDate, listSellerDetails } from '../vocabulary';
 import { CONTRACT_COPY } from './copy';
-import { listTripFacts } from './listTripFacts';
+import { listTripFields } from './listTripFields';
 import { listClauses, TERMS_VERSION } from './terms';
 
 function drawTrip(pdf: Pdf, booking: Booking): void {
   const copy = CONTRACT_COPY[booking.language];
   drawHeading(pdf, `${copy.trip} (${copy.italyTime})`);
-  for (const { label, value, detail } of listTripFacts(booking)) {
+  for (const { label, value, detail } of listTripFields(booking)) {
     const detailRuns: TextRun[] = detail
       ? [{ text: detail, style: 'detail' }]
       : [];

@@ -46,10 +46,10 @@ function createBuyerRuns({ buyer, customer, language }: Invoice): TextRun[] {
   ]);
 }
 
-function drawPaymentFacts(pdf: Pdf, invoice: Invoice): void {
+function drawPaymentFields(pdf: Pdf, invoice: Invoice): void {
   const { language } = invoice;
   const copy = INVOICE_COPY[language];
-  const facts = [
+  const fields = [
     { label: copy.booking, value: invoice.bookingReference, fraction: 0.3 },
     {
       label: copy.settledOn[invoice.kind],
@@ -62,7 +62,7 @@ function drawPaymentFacts(pdf: Pdf, invoice: Invoice): void {
       fraction: 0.28,
     },
   ];
-  const cells = facts.map(({ label, value, fraction }) => {
+  const cells = fields.map(({ label, value, fraction }) => {
     const runs: TextRun[] = [
       { text: label, style: 'overline' },
       { text: value, style: 'strong' },
@@ -133,7 +133,7 @@ export function renderInvoicePdf(
       ),
       createBuyerRuns(invoice),
     ]);
-    drawPaymentFacts(pdf, invoice);
+    drawPaymentFields(pdf, invoice);
     drawAmounts(pdf, invoice);
     if (creditedInvoice) {
       const creditedDate = formatDocumentDate(

@@ -9,7 +9,7 @@ const STREET_TYPE =
 const TRAILING_CONNECTOR = /(,|\s+(di|a|in))$/;
 const MAX_TOWN_WORD_COUNT = 5;
 
-function listTownLastReadings(words: string[]): StreetQuery[] {
+function listTownLastSplits(words: string[]): StreetQuery[] {
   return words
     .map((_, townIndex) => ({
       street: words.slice(0, townIndex).join(' '),
@@ -20,7 +20,7 @@ function listTownLastReadings(words: string[]): StreetQuery[] {
 }
 
 /** The street starts after a comma, or at a word such as `Via`. */
-function listTownFirstReadings(words: string[]): StreetQuery[] {
+function listTownFirstSplits(words: string[]): StreetQuery[] {
   const streetIndex = words.findIndex(
     (word, index) => STREET_TYPE.test(word) || words[index - 1]?.endsWith(','),
   );
@@ -38,7 +38,7 @@ export function splitStreetQuery(query: string): StreetQuery[] {
     .trim()
     .split(/\s+/);
 
-  return [...listTownLastReadings(words), ...listTownFirstReadings(words)]
+  return [...listTownLastSplits(words), ...listTownFirstSplits(words)]
     .filter(
       ({ street, townQuery }) =>
         !STREET_TYPE.test(street) && !/[\d,]/.test(townQuery),

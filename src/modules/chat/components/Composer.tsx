@@ -14,7 +14,7 @@ import {
   useTheme,
 } from '@/theme';
 
-import { type ComposerProblem, useComposer } from '../hooks/useComposer';
+import { type ComposerError, useComposer } from '../hooks/useComposer';
 import {
   MAX_QUEUED_MESSAGE_COUNT,
   type MessageQueue,
@@ -29,10 +29,10 @@ interface ComposerProps {
   onEnqueued: () => void;
 }
 
-function ProblemBanner({
-  problem,
+function ComposerErrorBanner({
+  composerError,
 }: {
-  problem: ComposerProblem;
+  composerError: ComposerError;
 }): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { formatInteger } = useFormatters();
@@ -45,11 +45,11 @@ function ProblemBanner({
   return (
     <Banner
       tone="error"
-      message={t(`composer.problems.${problem}`, {
+      message={t(`composer.errors.${composerError}`, {
         maxLength: formatInteger(MAX_MESSAGE_LENGTH),
         maxCount: MAX_QUEUED_MESSAGE_COUNT,
       })}
-      action={problem === 'photoDenied' ? settingsAction : undefined}
+      action={composerError === 'photoDenied' ? settingsAction : undefined}
     />
   );
 }
@@ -68,7 +68,9 @@ export function Composer({
 
   return (
     <View style={styles.composer}>
-      {composer.problem && <ProblemBanner problem={composer.problem} />}
+      {composer.composerError && (
+        <ComposerErrorBanner composerError={composer.composerError} />
+      )}
       {booking && (
         <ComposerAttachment
           thumbnail={<IconTile name="car-sport-outline" />}

@@ -28,7 +28,7 @@ export function RefusalActions({
       : getErrorMessage({ code: refusalCode, details: {} });
 
   function reportStorageFailure(): void {
-    showToast(t('composer.problems.notStored'), 'error');
+    showToast(t('composer.errors.notStored'), 'error');
   }
 
   return (

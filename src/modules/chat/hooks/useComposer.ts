@@ -12,7 +12,7 @@ import {
 } from '../queue/createMessageQueue';
 import type { AttachedBooking } from '../queue/queuedMessage';
 
-export type ComposerProblem =
+export type ComposerError =
   'tooLong' | 'queueFull' | 'notStored' | 'photoDenied' | 'photoUnreadable';
 
 interface ComposerOptions {
@@ -24,7 +24,7 @@ interface ComposerOptions {
 interface Composer {
   text: string;
   photo: Photo | null;
-  problem: ComposerProblem | null;
+  composerError: ComposerError | null;
   canSend: boolean;
   changeText: (text: string) => void;
   pickPhoto: () => Promise<void>;
@@ -41,30 +41,32 @@ export function useComposer({
   const dispatch = useAppDispatch();
   const text = useAppSelector(selectChatDraftText);
   const [photo, setPhoto] = useState<Photo | null>(null);
-  const [problem, setProblem] = useState<ComposerProblem | null>(null);
+  const [composerError, setComposerError] = useState<ComposerError | null>(
+    null,
+  );
   const body = messageBodySchema.safeParse(text).data;
 
   async function pickPhoto(): Promise<void> {
     try {
       const result = await photoPicker.pickPhoto();
-      setProblem(result.status === 'denied' ? 'photoDenied' : null);
+      setComposerError(result.status === 'denied' ? 'photoDenied' : null);
       if (result.status === 'picked') {
         setPhoto(result.photo);
       }
     } catch {
-      setProblem('photoUnreadable');
+      setComposerError('photoUnreadable');
     }
   }
 
   async function sendDraft(): Promise<void> {
     if (messageQueue.getMessages().length >= MAX_QUEUED_MESSAGE_COUNT) {
-      setProblem('queueFull');
+      setComposerError('queueFull');
       return;
     }
     // Cleared before the write, so that a second tap cannot send the draft again.
     dispatch(chatDraftActions.setText(''));
     setPhoto(null);
-    setProblem(null);
+    setComposerError(null);
     try {
       await messageQueue.enqueueMessage({
         body: messageBodySchema.parse(text),
@@ -75,18 +77,18 @@ export function useComposer({
     } catch {
       dispatch(chatDraftActions.prependText(text));
       setPhoto(photo);
-      setProblem('notStored');
+      setComposerError('notStored');
     }
   }
 
   return {
     text,
     photo,
-    problem: body === undefined ? 'tooLong' : problem,
+    composerError: body === undefined ? 'tooLong' : composerError,
     canSend: body !== undefined && (body !== '' || photo !== null),
     changeText: nextText => {
       dispatch(chatDraftActions.setText(nextText));
-      setProblem(null);
+      setComposerError(null);
     },
     pickPhoto,
     removePhoto: () => setPhoto(null),

@@ -23,7 +23,7 @@ function ResumableTrip({ trip }: { trip: CheckoutTrip }): ReactElement | null {
   const dispatch = useAppDispatch();
   const openCheckout = useOpenCheckout();
   const summary = useTripSummary(trip);
-  const isTooLate = useHasElapsed(
+  const hasBookingDeadlinePassed = useHasElapsed(
     getTripPeriod(trip).pickupAt - MIN_LEAD_HOURS * HOUR_MS,
   );
   const isBooked = useCheckoutBooking() !== undefined;
@@ -36,7 +36,7 @@ function ResumableTrip({ trip }: { trip: CheckoutTrip }): ReactElement | null {
     }
   }, [dispatch, isBooked, isFocused]);
 
-  if (isTooLate) {
+  if (hasBookingDeadlinePassed) {
     return null;
   }
   return (

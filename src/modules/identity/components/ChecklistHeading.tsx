@@ -15,7 +15,7 @@ export interface ChecklistHeadingProps {
   vehicleModel: string | null;
 }
 
-const EMBLEMS = {
+const ICON_PROPS_BY_STATE = {
   not_started: { icon: 'shield-checkmark', tone: 'primary' },
   rejected: { icon: 'alert-circle', tone: 'error' },
   licence_missing: { icon: 'shield-checkmark', tone: 'primary' },
@@ -46,7 +46,7 @@ export function ChecklistHeading({
   return (
     <>
       <IdentityHeading
-        {...EMBLEMS[state]}
+        {...ICON_PROPS_BY_STATE[state]}
         title={t(`checklist.${state}.title`)}
         message={sentences.join(' ')}
       />

@@ -13,7 +13,7 @@ import { useServerClock } from '@/hooks/useServerClock';
 
 import { useRouteSummary } from '../hooks/useRouteSummary';
 import { FlightCard } from './booking/FlightCard';
-import { TripFacts } from './booking/TripFacts';
+import { TripFields } from './booking/TripFields';
 
 /** The part of Booking detail that only a transfer has. */
 export function TransferDetails({
@@ -61,7 +61,7 @@ export function TransferDetails({
           destination={{ title: trip.dropOff.label, subtitle: routeSummary }}
         />
       </Card>
-      <TripFacts booking={booking} />
+      <TripFields booking={booking} />
     </>
   );
 }

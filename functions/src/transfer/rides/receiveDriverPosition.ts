@@ -73,7 +73,7 @@ async function storePosition(
 }
 
 /** Takes a POST of a `DriverPosition`, with the ride's token as a bearer token, and replies `{outcome}`. */
-export const driverPosition: HttpEndpoint = async (
+export const receiveDriverPosition: HttpEndpoint = async (
   context,
   request,
   response,

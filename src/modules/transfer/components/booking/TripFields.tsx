@@ -16,7 +16,7 @@ import { useNow } from '@/hooks/useNow';
 
 import { usePartySummary } from '../../hooks/usePartySummary';
 
-export function TripFacts({
+export function TripFields({
   booking,
 }: {
   booking: TransferBooking;

@@ -17,29 +17,29 @@ import {
 } from '../vocabulary';
 import { CONTRACT_COPY } from './copy';
 
-export interface TripFact {
+export interface TripField {
   label: string;
   value: string;
   detail?: string;
 }
 
-function formatMoment(epochMs: number, language: Language): string {
+function formatDocumentDateTime(epochMs: number, language: Language): string {
   return `${formatDocumentDate(epochMs, language)} · ${formatRomeTime(epochMs, TIME_PATTERN)}`;
 }
 
-function listRentalFacts(booking: RentalBooking): TripFact[] {
+function listRentalFields(booking: RentalBooking): TripField[] {
   const { language, pickupBranch, returnBranch, vehicle } = booking;
   const copy = CONTRACT_COPY[language];
   return [
     { label: copy.vehicle, value: `${vehicle.model} ${copy.orSimilar}` },
     {
       label: copy.pickup,
-      value: formatMoment(booking.pickupAt, language),
+      value: formatDocumentDateTime(booking.pickupAt, language),
       detail: `${pickupBranch.name}, ${pickupBranch.address}`,
     },
     {
       label: copy.return,
-      value: formatMoment(booking.returnAt, language),
+      value: formatDocumentDateTime(booking.returnAt, language),
       detail: `${returnBranch.name}, ${returnBranch.address}`,
     },
     {
@@ -53,12 +53,12 @@ function listRentalFacts(booking: RentalBooking): TripFact[] {
   ];
 }
 
-function listTransferFacts({
+function listTransferFields({
   language,
   pickupAt,
   trip,
   vehicleClass,
-}: TransferBooking): TripFact[] {
+}: TransferBooking): TripField[] {
   const copy = CONTRACT_COPY[language];
   return [
     {
@@ -68,7 +68,7 @@ function listTransferFacts({
     },
     {
       label: copy.start,
-      value: formatMoment(pickupAt, language),
+      value: formatDocumentDateTime(pickupAt, language),
       detail: trip.pickup.label,
     },
     { label: copy.destination, value: trip.dropOff.label },
@@ -79,16 +79,16 @@ function listTransferFacts({
   ];
 }
 
-export function listTripFacts(booking: Booking): TripFact[] {
+export function listTripFields(booking: Booking): TripField[] {
   const { language } = booking;
   const copy = CONTRACT_COPY[language];
   return [
     ...(booking.type === 'rental'
-      ? listRentalFacts(booking)
-      : listTransferFacts(booking)),
+      ? listRentalFields(booking)
+      : listTransferFields(booking)),
     {
       label: copy.freeCancellation,
-      value: formatMoment(booking.freeCancellationEndsAt, language),
+      value: formatDocumentDateTime(booking.freeCancellationEndsAt, language),
     },
     {
       label: copy.payment,

@@ -5,7 +5,7 @@ import { isSameSecret } from '../core/signing';
 import { recordIdentityResult } from './recordIdentityResult';
 
 /** A late or repeated result is acknowledged and ignored, so that its sender stops retrying. */
-export const identityCallback: HttpEndpoint = async (
+export const receiveIdentityResult: HttpEndpoint = async (
   context,
   request,
   response,
