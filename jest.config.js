@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
@@ -31,6 +33,8 @@ const appProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves a 2-core machine with one worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...nodeProject,
