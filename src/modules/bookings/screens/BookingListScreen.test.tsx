@@ -84,3 +84,24 @@ test('does not say "No trips yet" before the past trips have loaded', async () =
 
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
 });
+
+test('offline, Past includes an opened booking from beyond its stored page', async () => {
+  const { device, queryClient } = await renderBookings(
+    [],
+    [buildRentalBooking({ status: 'completed' })],
+  );
+  const openedBooking = buildRentalBooking({
+    id: 'booking-2',
+    reference: 'P4X9TB',
+    status: 'completed',
+  });
+  queryClient.setQueryData(
+    ['user', 'customer-1', 'booking', 'booking-2'],
+    openedBooking,
+  );
+
+  await act(async () => device.network.setOnline(false));
+  fireEvent.press(screen.getByText('Past'));
+
+  expect(await screen.findByText('Rental · P4X9TB')).toBeOnTheScreen();
+});

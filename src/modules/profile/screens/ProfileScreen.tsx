@@ -6,6 +6,7 @@ import {
   QueryContent,
   Screen,
   Skeleton,
+  StaleDataBanner,
   Text,
 } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -26,6 +27,7 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <Screen largeTitle={t('common:tabs.profile')}>
+      <StaleDataBanner query={userQuery} />
       {isGuest ? (
         <GuestInvitation />
       ) : (
