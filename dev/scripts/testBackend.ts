@@ -1,7 +1,9 @@
 import { startEmulators, writeTestProject } from '../stack/emulators';
+import { applyShortRunJvmOptions } from '../stack/environment';
 import { runCommand, runScript } from '../stack/processes';
 
 void runScript(async () => {
+  applyShortRunJvmOptions();
   await startEmulators(writeTestProject(), ['auth', 'firestore']);
   await runCommand('jest', [
     ...process.argv.slice(2),

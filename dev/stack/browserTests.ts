@@ -1,4 +1,5 @@
 import { startTestBackend } from './backend';
+import { applyShortRunJvmOptions } from './environment';
 import { findChromiumPath } from './prerequisites';
 import { runCommand } from './processes';
 import { startWebAppBuilds } from './webApps';
@@ -10,6 +11,7 @@ export async function runBrowserTests(
 ): Promise<void> {
   // Reports a missing browser before the slow start-up.
   findChromiumPath();
+  applyShortRunJvmOptions();
   await Promise.all([startTestBackend(), startWebAppBuilds()]);
 
   // The server has one clock, so the tests that move it run alone, after the others.

@@ -14,3 +14,11 @@ export function applyEmulatorEnvironment(): void {
     npm_config_offline: 'true',
   });
 }
+
+/**
+ * Limits the Firestore emulator's JVM to its fast compiler. In a run of a few minutes, the optimising
+ * compiler takes more CPU time than it saves.
+ */
+export function applyShortRunJvmOptions(): void {
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+}
