@@ -28,13 +28,18 @@ const appProject = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@?firebase|immer|react-redux)/)',
+    // React's renderer ships compiled, and is by far the largest module.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
 };
 
+// Jest's default leaves a 2-core machine with one worker. On the emulators, a worker waits half of the time.
+const minWorkerCount = process.env.FIRESTORE_EMULATOR_HOST ? 3 : 2;
+
 module.exports = {
   testTimeout: 60_000,
-  // Jest's default leaves a 2-core machine with one worker.
-  maxWorkers: Math.max(2, availableParallelism() - 1),
+  maxWorkers: Math.max(minWorkerCount, availableParallelism() - 1),
+  testSequencer: '<rootDir>/test/app/RoutesFirstSequencer.js',
   projects: [
     {
       ...nodeProject,
