@@ -13,6 +13,27 @@ export const DARK_ITALIAN_PHONE = {
   viewport: { width: 360, height: 780 },
 };
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each starts a renderer in every browser context, for a page that no test shows.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's own.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 /** Each phone gets two projects: one for the tests tagged @clock, and one for the rest. */
 export function createPlaywrightConfig(testDir, phonesByName) {
   return defineConfig({
@@ -22,7 +43,8 @@ export function createPlaywrightConfig(testDir, phonesByName) {
     reporter: 'list',
     fullyParallel: true,
     forbidOnly: true,
-    workers: 2,
+    // A test often waits for a timer or a lock, so 2 workers leave 2 cores partly idle.
+    workers: 3,
     timeout: 120_000,
     expect: { timeout: 20_000 },
     use: {
@@ -36,6 +58,7 @@ export function createPlaywrightConfig(testDir, phonesByName) {
         executablePath: findChromiumPath(),
         args: [
           '--disable-background-networking',
+          `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
           // No test request leaves this computer.
           '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         ],
