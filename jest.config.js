@@ -39,7 +39,7 @@ const minWorkerCount = process.env.FIRESTORE_EMULATOR_HOST ? 3 : 2;
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: Math.max(minWorkerCount, availableParallelism() - 1),
-  testSequencer: '<rootDir>/test/app/RoutesFirstSequencer.js',
+  testSequencer: '<rootDir>/test/app/RoutesFirstSequencer.mjs',
   projects: [
     {
       ...nodeProject,

@@ -1,4 +1,4 @@
-const { default: Sequencer } = require('@jest/test-sequencer');
+import testSequencer from '@jest/test-sequencer';
 
 function isRoutesTest({ path }) {
   return path.endsWith('routes.test.tsx');
@@ -8,7 +8,7 @@ function isRoutesTest({ path }) {
  * The routes test loads the whole app, once for each platform. Started first, each fills its project's
  * transform cache on a worker of its own. Otherwise all workers compile the same modules side by side.
  */
-module.exports = class RoutesFirstSequencer extends Sequencer {
+export default class RoutesFirstSequencer extends testSequencer.default {
   sort(tests) {
     const sortedTests = super.sort(tests);
     return [
@@ -16,4 +16,4 @@ module.exports = class RoutesFirstSequencer extends Sequencer {
       ...sortedTests.filter(test => !isRoutesTest(test)),
     ];
   }
-};
+}
