@@ -1,5 +1,4 @@
-import { listDocuments } from '../../functions/src/core/database';
-import { bookRental, expect, test } from './support';
+import { bookRental, expect, listUserDocuments, test } from './support';
 import { getButton, getField } from './support/accountSteps';
 import { bookTransfer } from './support/bookTransfer';
 import { createCheckoutSteps } from './support/checkoutSteps';
@@ -85,9 +84,7 @@ test("a shared code earns the inviter 1,000 points when the friend's trip comple
   await getButton(page, 'Apply').click();
   await getButton(page, 'Confirm · €134').click();
   await expect(checkout.getConfirmationHeading()).toBeVisible();
-  const [booking] = await listDocuments(
-    database.getCollection('bookings').where('userId', '==', invitee.id),
-  );
+  const [booking] = await listUserDocuments(database, 'bookings', invitee);
   await completeRental(agent, booking);
 
   await app.open(inviter);

@@ -6,11 +6,11 @@ import { TYPED_INVOICE_DETAILS } from './support/billingSteps';
 import { bookTransfer } from './support/bookTransfer';
 import { createChatDriver } from './support/chat';
 import { createCheckoutSteps } from './support/checkoutSteps';
+import { requestSubscription } from './support/clubSteps';
 import {
   createConsoleSteps,
   createLastName,
   requestGroupQuote,
-  requestSubscriptionQuote,
   submitIdentityPhotos,
 } from './support/consoleSteps';
 
@@ -185,7 +185,7 @@ test('a customer accepts the subscription quote of an agent', async ({
 }) => {
   const customer = await createCustomer({ lastName: createLastName() });
   const agent = createConsoleSteps(consolePage);
-  await requestSubscriptionQuote(customer);
+  await requestSubscription(customer);
   await app.open(customer);
   await createChatDriver(page, t).open();
   await agent.signIn();

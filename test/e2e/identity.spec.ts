@@ -1,5 +1,5 @@
 import { setIdentityOutcome } from '../../dev/fakes/identityService';
-import { createEmailAddress, expect, test } from './support';
+import { createEmailAddress, expect, listUserDocuments, test } from './support';
 import {
   enterEmailedCode,
   enterPersonalDetails,
@@ -85,12 +85,11 @@ test('a checkout is resumed from Home after a long review', async ({
   await sendPhotos(page, t);
   await getButton(page, 'Go to Home').click();
 
-  const [{ id: checkId }] = (
-    await database
-      .getCollection('identityChecks')
-      .where('userId', '==', customer.id)
-      .get()
-  ).docs;
+  const [{ id: checkId }] = await listUserDocuments(
+    database,
+    'identityChecks',
+    customer,
+  );
   await agent.callApi('decideIdentityCheck', {
     checkId,
     decision: {

@@ -1,8 +1,9 @@
 import { TEST_LOGINS } from '../../dev/seed/logins';
 import { expect, test } from './support';
 
+test.use({ viewport: { width: 1440, height: 900 } });
+
 test('the control panel signs the app in to a test login', async ({ page }) => {
-  await page.setViewportSize({ width: 1440, height: 900 });
   await page.goto('/');
 
   await page
@@ -15,7 +16,6 @@ test('the control panel signs the app in to a test login', async ({ page }) => {
 });
 
 test('a switch of the control panel reaches the phone', async ({ page }) => {
-  await page.setViewportSize({ width: 1440, height: 900 });
   await page.goto('/');
   const phone = page.frameLocator('iframe[title="Corsia app"]');
 

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { recordOperations } from './support/checkoutSteps';
 import { createRentalSteps } from './support/rentalSteps';
 
 test('acceptance 3: a return before the pickup shows a field error and disables Search', async ({
@@ -27,12 +28,7 @@ test('a guest compares cars and adds an extra with one server call', async ({
   t,
 }) => {
   const rental = createRentalSteps(page, t);
-  const searchRequests = [];
-  page.on('request', request => {
-    if (request.postData()?.includes('searchRentals')) {
-      searchRequests.push(request);
-    }
-  });
+  const operations = recordOperations(page);
   await app.open();
 
   await rental.getSearchButton().click();
@@ -44,7 +40,7 @@ test('a guest compares cars and adds an extra with one server call', async ({
   await page.getByRole('switch', { name: 'Child seat' }).click();
 
   await expect(page.getByText('€174.00')).toBeVisible();
-  expect(searchRequests).toHaveLength(1);
+  expect(operations.filter(name => name === 'searchRentals')).toHaveLength(1);
 });
 
 test('a one-way search survives a restart and has the fee in its totals', async ({

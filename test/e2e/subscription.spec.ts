@@ -1,5 +1,4 @@
-import { listDocuments } from '../../functions/src/core/database';
-import { expect, test } from './support';
+import { expect, listUserDocuments, test } from './support';
 import {
   enterEmailedCode,
   getButton,
@@ -11,14 +10,6 @@ import {
   quoteSubscription,
   requestSubscription,
 } from './support/clubSteps';
-
-function listRequests(database, customer) {
-  return listDocuments(
-    database
-      .getCollection('subscriptionRequests')
-      .where('userId', '==', customer.id),
-  );
-}
 
 test('acceptance 11: 24 months lowers the fee, and Request quote stores a request', async ({
   page,
@@ -37,7 +28,9 @@ test('acceptance 11: 24 months lowers the fee, and Request quote stores a reques
   await club.requestQuote();
 
   await expect(page.getByText("We'll reply in chat")).toBeVisible();
-  expect(await listRequests(database, customer)).toMatchObject([
+  expect(
+    await listUserDocuments(database, 'subscriptionRequests', customer),
+  ).toMatchObject([
     { status: 'requested', months: 24, monthlyFeeCents: 53_600 },
   ]);
 });
@@ -61,9 +54,9 @@ test('a guest signs in at Request quote and keeps the form', async ({
   await club.requestQuote();
 
   await expect(page.getByText("We'll reply in chat")).toBeVisible();
-  expect(await listRequests(database, customer)).toMatchObject([
-    { category: 'suv' },
-  ]);
+  expect(
+    await listUserDocuments(database, 'subscriptionRequests', customer),
+  ).toMatchObject([{ category: 'suv' }]);
 });
 
 test("an agent's quote arrives in chat and is accepted", async ({

@@ -1,13 +1,9 @@
-import {
-  findTrackedFlight,
-  formatRomeTime,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@corsia/domain';
+import { findTrackedFlight, formatRomeTime, MINUTE_MS } from '@corsia/domain';
 
 import { reportFakeFlight } from '../../dev/fakes/fakeFlightClient';
-import { expect, test } from './support';
-import { bookTransfer, createFlightNumber } from './support/bookTransfer';
+import { expect, listUserDocuments, test } from './support';
+import { bookAirportPickup, getTimeInHours } from './support/bookTransfer';
+import { createCheckoutSteps } from './support/checkoutSteps';
 import { createTransferSteps, startRide } from './support/transferSteps';
 
 test(
@@ -63,18 +59,14 @@ test('acceptance 7: a flight 40 minutes late moves the pickup by 40 minutes at t
   customer,
   t,
 }) => {
-  const landingAt = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + 5 * HOUR_MS;
+  const landingAt = getTimeInHours(5);
   const formatMinutesAfterLanding = minutes =>
     formatRomeTime(landingAt + minutes * MINUTE_MS, 'HH:mm');
-  const booking = await bookTransfer(customer, {
-    scheduledAt: landingAt,
-    isAirportTransfer: true,
-    flightNumber: createFlightNumber(),
-  });
+  const booking = await bookAirportPickup(customer, landingAt);
   const flight = findTrackedFlight(booking);
   await reportFakeFlight(flight, 'scheduled');
   await app.open(customer);
-  await createTransferSteps(page, t).openBooking(booking.reference);
+  await createCheckoutSteps(page, t).openBooking(booking);
   await expect(page.getByText('On time')).toBeVisible();
   await expect(
     page.getByText(`Pickup${formatMinutesAfterLanding(15)}`),
@@ -114,11 +106,7 @@ test('a customer books a transfer to pay in person and follows the driver live',
   await page.getByRole('button', { name: 'View booking' }).click();
   await expect(page.getByText('60 minutes of waiting included')).toBeVisible();
 
-  const bookings = await database
-    .getCollection('bookings')
-    .where('userId', '==', customer.id)
-    .get();
-  const booking = bookings.docs[0].data();
+  const [booking] = await listUserDocuments(database, 'bookings', customer);
   expect(booking).toMatchObject({
     paymentMethod: 'in_person',
     trip: { dropOff: { label: 'Via Roma 12, Como' } },

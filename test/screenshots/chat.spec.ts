@@ -1,11 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@corsia/domain';
 
-import { FIRESTORE_ORIGIN } from '../../dev/stack/addresses';
 import {
   createChatDriver,
   saveMessages,
   waitUntilReplyIsSent,
 } from '../e2e/support/chat';
+import { stallListeners } from '../e2e/support/interception';
 import { bookRental, expect, test } from './support';
 
 const subject = { bookingId: 'booking-1', reference: 'P4X9TB' };
@@ -141,7 +141,7 @@ test('loading, then unreachable', async ({
   t,
   captureScreen,
 }) => {
-  await page.route(`${FIRESTORE_ORIGIN}/**`, () => undefined);
+  await stallListeners(page);
   await app.open(customer);
   await createChatDriver(page, t).open();
   await expect(page.getByRole('textbox')).toBeVisible();

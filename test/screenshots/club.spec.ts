@@ -1,6 +1,5 @@
 import { DAY_MS } from '@corsia/domain';
 
-import { FIRESTORE_ORIGIN } from '../../dev/stack/addresses';
 import { bookTransfer } from '../e2e/support/bookTransfer';
 import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
 import {
@@ -8,6 +7,11 @@ import {
   completeRide,
   createClubSteps,
 } from '../e2e/support/clubSteps';
+import {
+  fulfillOperation,
+  interceptOperation,
+  stallListeners,
+} from '../e2e/support/interception';
 import { buildPointsEntry } from '../factories/club';
 import { bookRental, expect, test } from './support';
 
@@ -100,7 +104,7 @@ test('loading, then unreachable', async ({
   t,
   captureScreen,
 }) => {
-  await page.route(`${FIRESTORE_ORIGIN}/**`, () => undefined);
+  await stallListeners(page);
   await app.open(customer);
   await createClubSteps(page, t).openClub();
   await captureScreen('loading');
@@ -136,16 +140,8 @@ test('Book again, rental', async ({
   ).toBeEnabled();
   await captureScreen('book-again-rental');
 
-  await page.route('**/publicApi', route =>
-    route.fulfill({
-      headers: { 'access-control-allow-origin': '*' },
-      json: {
-        result: {
-          result: { vehicles: [], extras: [] },
-          serverTimeMs: Date.now(),
-        },
-      },
-    }),
+  await interceptOperation(page, 'searchRentals', route =>
+    fulfillOperation(route, { vehicles: [], extras: [] }),
   );
   await page.getByRole('radio', { checked: false }).first().click();
   await expect(page.getByText(t('bookAgain:soldOut'))).toBeVisible();

@@ -1,4 +1,3 @@
-import { FIRESTORE_ORIGIN } from '../../dev/stack/addresses';
 import { getButton } from '../e2e/support/accountSteps';
 import { createChatDriver } from '../e2e/support/chat';
 import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
@@ -7,6 +6,7 @@ import {
   quoteSubscription,
   requestSubscription,
 } from '../e2e/support/clubSteps';
+import { stallListeners } from '../e2e/support/interception';
 import { expect, test } from './support';
 
 test('form', async ({ page, app, createCustomer, t, captureScreen }) => {
@@ -78,7 +78,7 @@ test('requests: loading, unreachable, then empty', async ({
   const viewButton = getButton(page, t('chat:cardActions.viewQuote'));
   await expect(viewButton).toBeVisible();
 
-  await page.route(`${FIRESTORE_ORIGIN}/**`, () => undefined);
+  await stallListeners(page);
   await viewButton.click();
   await captureScreen('requests-loading');
 
@@ -87,7 +87,7 @@ test('requests: loading, unreachable, then empty', async ({
   ).toBeVisible();
   await captureScreen('requests-error');
 
-  await page.unroute(`${FIRESTORE_ORIGIN}/**`);
+  await page.unrouteAll();
   await app.restart();
   await createChatDriver(page, t).open();
   await viewButton.click();

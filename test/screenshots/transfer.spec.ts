@@ -1,23 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { findTrackedFlight, HOUR_MS, MINUTE_MS } from '@corsia/domain';
+import { findTrackedFlight, MINUTE_MS } from '@corsia/domain';
 
 import { reportFakeFlight } from '../../dev/fakes/fakeFlightClient';
 import { getTimeInDays } from '../../dev/seed/getTimeInDays';
-import { bookTransfer, createFlightNumber } from '../e2e/support/bookTransfer';
+import { bookAirportPickup, getTimeInHours } from '../e2e/support/bookTransfer';
 import { createChatDriver } from '../e2e/support/chat';
+import { createCheckoutSteps } from '../e2e/support/checkoutSteps';
+import { fulfillCallable } from '../e2e/support/interception';
 import { createTransferSteps, startRide } from '../e2e/support/transferSteps';
 import { buildTransferSearch } from '../factories/transfer';
 import { expect, test } from './support';
-
-function bookAirportPickup(customer) {
-  const scheduledAt = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + 30 * HOUR_MS;
-  return bookTransfer(customer, {
-    scheduledAt,
-    isAirportTransfer: true,
-    flightNumber: createFlightNumber(),
-  });
-}
 
 async function closeSheet(page, t) {
   await page.getByRole('button', { name: t('common:actions.close') }).click();
@@ -32,9 +25,8 @@ async function holdPublicCalls(page) {
   });
   await page.route('**/publicApi', async route => {
     await failureSignal;
-    await route.fulfill({
-      headers: { 'access-control-allow-origin': '*' },
-      json: { error: { status: 'INTERNAL', message: 'INTERNAL' } },
+    await fulfillCallable(route, {
+      error: { status: 'INTERNAL', message: 'INTERNAL' },
     });
   });
   return failCalls;
@@ -227,10 +219,10 @@ test("agent's quote", async ({
 
 test('flight', async ({ page, app, customer, t, captureScreen }) => {
   const transfer = createTransferSteps(page, t);
-  const booking = await bookAirportPickup(customer);
+  const booking = await bookAirportPickup(customer, getTimeInHours(30));
   await reportFakeFlight(findTrackedFlight(booking), 'delayed', 40);
   await app.open(customer);
-  await transfer.openBooking(booking.reference);
+  await createCheckoutSteps(page, t).openBooking(booking);
   await expect(
     page.getByText(t('transfer:flight.late', { minuteCount: 40 })),
   ).toBeVisible();
@@ -256,11 +248,11 @@ test('flight', async ({ page, app, customer, t, captureScreen }) => {
 
 test('live ride', async ({ page, app, agent, customer, t, captureScreen }) => {
   const transfer = createTransferSteps(page, t);
-  const booking = await bookAirportPickup(customer);
+  const booking = await bookAirportPickup(customer, getTimeInHours(30));
   const ride = await startRide(agent, booking);
   await ride.postPosition({ lat: 45.66, lng: 8.7 }, Date.now() - 4 * MINUTE_MS);
   await app.open(customer);
-  await transfer.openBooking(booking.reference);
+  await createCheckoutSteps(page, t).openBooking(booking);
   await expect(transfer.getButton('transfer:details.followRide')).toBeVisible();
   await captureScreen('driver-on-the-way');
 

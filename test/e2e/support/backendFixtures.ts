@@ -24,10 +24,15 @@ export const backendTest = test.extend({
 
   language: ({ locale }, provide) => provide(locale.slice(0, 2)),
 
-  /** Creates a customer that no other test uses. Further options override fields of the user document. */
+  /** Creates a customer that no other test uses. `cardName` selects the saved test card; further options override fields of the user document. */
   createCustomer: ({ database, language }, provide) =>
     provide(
-      async ({ isVerified = true, hasSavedCard = true, ...fields } = {}) => {
+      async ({
+        isVerified = true,
+        hasSavedCard = true,
+        cardName,
+        ...fields
+      } = {}) => {
         const user = await seedCustomer(database, {
           ...TEST_LOGINS.verifiedCustomer,
           ...(isVerified && VERIFIED_IDENTITY),
@@ -37,7 +42,7 @@ export const backendTest = test.extend({
           ...fields,
         });
         const savedCard = hasSavedCard
-          ? await seedSavedCard(database, user.id)
+          ? await seedSavedCard(database, user.id, cardName)
           : undefined;
         const { callApi } = await createApiClient(user.email);
         return { ...user, savedCardId: savedCard?.id, callApi };

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  addRomeCalendarUnits,
-  calculateRentalPrice,
-  setRomeTimeOfDay,
-} from '@corsia/domain';
+import { addRomeCalendarUnits, calculateRentalPrice } from '@corsia/domain';
 import { EXTRAS } from '../../../dev/seed/catalogue/extras';
 import { VEHICLES } from '../../../dev/seed/catalogue/vehicles';
+import { getTimeInDays } from '../../../dev/seed/getTimeInDays';
 
 /**
  * Books through the API with the customer's saved card, and returns the booking. The default is a
@@ -17,10 +14,7 @@ export function bookRental(
     branchId = 'milano-centrale',
     vehicleId = 'volkswagen-golf',
     extraIds = [],
-    pickupAt = setRomeTimeOfDay(
-      addRomeCalendarUnits(Date.now(), 4, 'day'),
-      '10:00',
-    ),
+    pickupAt = getTimeInDays(4),
     dayCount = 3,
   } = {},
 ) {

@@ -1,10 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { HOUR_MS } from '@corsia/domain';
+
 import { getTimeInDays } from '../../../dev/seed/getTimeInDays';
 import { buildTransferSearch } from '../../factories/transfer';
 
 /** A number that the fake timetable lacks and no parallel test uses. */
-export function createFlightNumber() {
+function createFlightNumber() {
   return `AZ${randomInt(1000, 10_000)}`;
 }
 
@@ -22,4 +24,18 @@ export async function bookTransfer(customer, searchOverrides = {}) {
     expectedPayableCents: quote.prices.sedan,
     language: customer.language,
   });
+}
+
+/** Books the pickup of a new flight that lands at `scheduledAt`. */
+export function bookAirportPickup(customer, scheduledAt) {
+  return bookTransfer(customer, {
+    scheduledAt,
+    isAirportTransfer: true,
+    flightNumber: createFlightNumber(),
+  });
+}
+
+/** The first full hour that is at least `hourCount` hours from now. */
+export function getTimeInHours(hourCount) {
+  return (Math.ceil(Date.now() / HOUR_MS) + hourCount) * HOUR_MS;
 }

@@ -42,6 +42,14 @@ export function getLateRentalOptions() {
   return { branchId: 'milano-malpensa', pickupAt: Date.now() + 10 * HOUR_MS };
 }
 
+/** Cancels a rental booked with `getLateRentalOptions`, for half of its total. */
+export function cancelLateRental(customer, booking) {
+  return customer.callApi('submitCancellation', {
+    bookingId: booking.id,
+    expectedFeeCents: booking.totalCents / 2,
+  });
+}
+
 /** Returns the names of the operations that the app calls from now on, in order. */
 export function recordOperations(page) {
   const operations = [];

@@ -43,14 +43,19 @@ export function createClubSteps(page, t) {
   };
 }
 
-export async function completeRental(agent, booking) {
-  const { revision } = await agent.callApi('handOverRental', {
+export function handOverRental(agent, booking, overrides = {}) {
+  return agent.callApi('handOverRental', {
     bookingId: booking.id,
     expectedRevision: booking.revision,
     odometerKm: 10_000,
     depositMethod: 'desk',
     isContractSignedOnPaper: true,
+    ...overrides,
   });
+}
+
+export async function completeRental(agent, booking) {
+  const { revision } = await handOverRental(agent, booking);
   await agent.callApi('returnRental', {
     bookingId: booking.id,
     expectedRevision: revision,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { getEarliestStartMonth } from '@corsia/domain';
 import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 
@@ -125,15 +124,5 @@ export function requestGroupQuote(customer) {
       scheduledAt: getTimeInDays(20),
     }),
     note: 'Two guests use a wheelchair.',
-  });
-}
-
-export function requestSubscriptionQuote(customer) {
-  return customer.callApi('submitSubscriptionRequest', {
-    requestId: randomUUID(),
-    category: 'compact',
-    months: 12,
-    kmPerYear: 15_000,
-    startMonth: getEarliestStartMonth(Date.now()),
   });
 }

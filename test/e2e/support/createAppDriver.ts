@@ -24,6 +24,5 @@ export function createAppDriver(page: Page) {
     goOnline: () => updateDevice({ isOnline: true }),
     denyLocation: () => updateDevice({ isLocationDenied: true }),
     denyCamera: () => updateDevice({ isCameraDenied: true }),
-    updateDevice,
   };
 }

@@ -34,13 +34,11 @@ export const test = backendTest.extend({
     await checkFinalState(page, testInfo);
   },
 
-  consoleOrigin: [CONSOLE_ORIGIN, { option: true }],
-
   /** The operations console at its sign-in page, in a desktop window. */
-  consolePage: async ({ context, consoleOrigin }, provide, testInfo) => {
+  consolePage: async ({ context }, provide, testInfo) => {
     const consolePage = await context.newPage();
     await consolePage.setViewportSize(CONSOLE_VIEWPORT);
-    await consolePage.goto(consoleOrigin);
+    await consolePage.goto(CONSOLE_ORIGIN);
     await provide(consolePage);
     await checkFinalState(consolePage, testInfo);
   },

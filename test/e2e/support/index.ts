@@ -4,3 +4,4 @@ export { expectAccessible } from './accessibility';
 export { bookRental } from './bookRental';
 export { createEmailAddress, readEmailCode } from './emails';
 export { test } from './fixtures';
+export { listUserDocuments } from './listUserDocuments';

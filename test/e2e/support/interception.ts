@@ -1,6 +1,6 @@
 import { FIRESTORE_ORIGIN } from '../../../dev/stack/addresses';
 
-function fulfillCallable(route, json) {
+export function fulfillCallable(route, json) {
   return route.fulfill({
     json,
     headers: { 'access-control-allow-origin': '*' },

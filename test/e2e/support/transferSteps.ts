@@ -54,10 +54,6 @@ export function createTransferSteps(page, t) {
         await page.getByRole('button', { name }).click();
       }
     },
-    openBooking: async reference => {
-      await page.getByRole('tab', { name: t('common:tabs.bookings') }).click();
-      await page.getByText(reference).click();
-    },
   };
 }
 
