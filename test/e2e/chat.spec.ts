@@ -12,8 +12,8 @@ test(
   { tag: '@clock' },
   async ({ page, app, clock, customer, t }) => {
     const chat = createChatDriver(page, t);
-    await app.open(customer);
     await clock.advanceToTimeOfDay('21:00');
+    await app.open(customer);
     await chat.open();
     await expect(
       page.getByText('Replies resume at 8:00 Italy time.'),

@@ -2,7 +2,10 @@ import { addRomeCalendarUnits, setRomeTimeOfDay } from '@corsia/domain';
 import type { Page } from '@playwright/test';
 import { updateClockOffsetMs } from '../../../dev/stack/controlClient';
 
-/** Moves the server's clock and the app's together. Both keep running from the new time. */
+/**
+ * Moves the server's clock and the app's together. Both keep running from the new time. Use it while
+ * no call is pending, and so not just after a launch: the reply would set the app's clock back.
+ */
 export function createClockDriver(page: Page) {
   let offsetMs = 0;
   const getNowMs = () => Date.now() + offsetMs;
