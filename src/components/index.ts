@@ -1,10 +1,10 @@
 export { AmountRow } from './AmountRow/AmountRow';
 export { Avatar } from './Avatar/Avatar';
 export { BackButton } from './BackButton/BackButton';
-export { Badge, type BadgeProps, type BadgeTone } from './Badge/Badge';
-export { Banner, type BannerTone } from './Banner/Banner';
+export { Badge, type BadgeTone } from './Badge/Badge';
+export { Banner } from './Banner/Banner';
 export { BottomSheet } from './BottomSheet/BottomSheet';
-export { Button, type ButtonAction } from './Button/Button';
+export { Button } from './Button/Button';
 export { Calendar } from './Calendar/Calendar';
 export { Card } from './Card/Card';
 export { Checkbox } from './Checkbox/Checkbox';
@@ -36,16 +36,13 @@ export { ProgressBar } from './ProgressBar/ProgressBar';
 export { ProgressSteps } from './ProgressSteps/ProgressSteps';
 export { QueryContent, type QueryState } from './QueryContent/QueryContent';
 export { RoadMotif } from './RoadMotif/RoadMotif';
-export { RouteStops, type RouteStop } from './RouteStops/RouteStops';
+export { RouteStops } from './RouteStops/RouteStops';
 export { Screen } from './Screen/Screen';
 export { useBottomInset } from './Screen/useBottomInset';
 export { useRefreshControl } from './Screen/useRefreshControl';
 export { ScreenHeader } from './ScreenHeader/ScreenHeader';
 export { Section } from './Section/Section';
-export {
-  SegmentedControl,
-  type SegmentOption,
-} from './SegmentedControl/SegmentedControl';
+export { SegmentedControl } from './SegmentedControl/SegmentedControl';
 export { ListSkeleton } from './Skeleton/ListSkeleton';
 export { Skeleton } from './Skeleton/Skeleton';
 export { StaleDataBanner } from './StaleDataBanner/StaleDataBanner';

@@ -1,9 +1,8 @@
 export { createThemedStyles } from './createThemedStyles';
 export { radii, sizes, spacing } from './metrics';
 export { MOTION_DURATION_MS, useReduceMotion, useTimingValue } from './motion';
-export type { ColorName, MapPalette, Palette } from './palettes';
+export type { ColorName, MapPalette } from './palettes';
 export { ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
-export { themes, type ColorScheme, type Theme } from './themes';
 export {
   COMPACT_FONT_SCALE_LIMIT,
   fontFamilies,

@@ -72,11 +72,7 @@ export function DocumentContent<Model>({
   );
 }
 
-export function LoadMoreButton({
-  list,
-}: {
-  list: LiveList<unknown>;
-}): ReactNode {
+function LoadMoreButton({ list }: { list: LiveList<unknown> }): ReactNode {
   const { t } = useTranslation();
   return (
     list.hasMore && (

@@ -6,7 +6,7 @@ import { type ListQuery, subscribeToList } from '../services/firestore.service';
 import { useConnection } from './useConnection';
 import { type LiveQuery, useLiveQuery } from './useLiveQuery';
 
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 
 export interface LiveList<Item> extends LiveQuery<Item[]> {
   hasMore: boolean;

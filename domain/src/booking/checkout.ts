@@ -30,7 +30,7 @@ export const driverDetailsSchema = z.object({
   driverNote: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });
 
-export const tripSelectionSchema = z.discriminatedUnion('type', [
+const tripSelectionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('rental'),
     search: rentalSearchSchema,

@@ -1,7 +1,7 @@
 import { CENTS_PER_POINT } from '../club/points';
 
-export const MIN_PAYABLE_CENTS = 100;
-export const MAX_POINTS_SHARE_PERCENT = 50;
+const MIN_PAYABLE_CENTS = 100;
+const MAX_POINTS_SHARE_PERCENT = 50;
 
 export interface DiscountRequest {
   totalCents: number;

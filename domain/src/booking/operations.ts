@@ -11,9 +11,9 @@ import { RIDE_STATUSES } from './status';
 const MAX_ODOMETER_KM = 2_000_000;
 const MAX_RETURN_CHARGE_COUNT = 10;
 
-export const odometerKmSchema = z.int().min(0).max(MAX_ODOMETER_KM);
+const odometerKmSchema = z.int().min(0).max(MAX_ODOMETER_KM);
 
-export const manualChargeSchema = z.object({
+const manualChargeSchema = z.object({
   reason: z.enum(MANUAL_CHARGE_REASONS),
   amountCents: centsSchema.min(1),
 });

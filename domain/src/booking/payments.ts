@@ -2,15 +2,13 @@ export type PaymentMethod = 'card' | 'apple_pay' | 'revolut_pay' | 'in_person';
 export type PaymentStatus =
   'unpaid' | 'authorized' | 'paid' | 'refunded' | 'partially_refunded';
 
-export const DECLINE_REASONS = [
-  'insufficient_funds',
-  'card_expired',
-  'invalid_card',
-  'authentication_failed',
-  'limit_exceeded',
-  'card_declined',
-] as const;
-export type DeclineReason = (typeof DECLINE_REASONS)[number];
+export type DeclineReason =
+  | 'insufficient_funds'
+  | 'card_expired'
+  | 'invalid_card'
+  | 'authentication_failed'
+  | 'limit_exceeded'
+  | 'card_declined';
 
 /** The reasons that an agent can choose for a charge at or after a return. */
 export const MANUAL_CHARGE_REASONS = [

@@ -3,7 +3,7 @@ import type { Refusal } from '../api/apiError';
 import { type Reward, type Tier, TIERS } from './models';
 
 /** The lifetime points from which each tier applies. */
-export const TIER_THRESHOLDS: Record<Tier, number> = {
+const TIER_THRESHOLDS: Record<Tier, number> = {
   base: 0,
   silver: 1_000,
   gold: 3_000,

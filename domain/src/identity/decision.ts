@@ -8,13 +8,13 @@ import {
 
 const MAX_LICENCE_NUMBER_LENGTH = 40;
 
-export const licenceSchema = z.object({
+const licenceSchema = z.object({
   number: createRequiredTextSchema(MAX_LICENCE_NUMBER_LENGTH).toUpperCase(),
   /** The last day of validity, `YYYY-MM-DD`. */
   expiryDate: z.iso.date(),
 });
 
-export const identityDecisionSchema = z.discriminatedUnion('status', [
+const identityDecisionSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('verified'),
     licence: licenceSchema.nullable(),

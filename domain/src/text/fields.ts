@@ -18,7 +18,7 @@ export const instantSchema = z.int().min(0).max(MAX_INSTANT_MS);
 const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 /** Cutting text inside an emoji leaves half a surrogate pair, which Firestore cannot store. */
-export function removeLoneSurrogates(text: string): string {
+function removeLoneSurrogates(text: string): string {
   return text.replace(SURROGATE_PATTERN, '$1');
 }
 

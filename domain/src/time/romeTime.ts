@@ -15,7 +15,7 @@ dayjs.extend(utc);
 
 export const DATE_PATTERN = 'YYYY-MM-DD';
 export const TIME_PATTERN = 'HH:mm';
-export const WALL_CLOCK_PATTERN = `${DATE_PATTERN} ${TIME_PATTERN}`;
+const WALL_CLOCK_PATTERN = `${DATE_PATTERN} ${TIME_PATTERN}`;
 
 const WINTER_OFFSET_MS = HOUR_MS;
 const SUMMER_OFFSET_MS = 2 * HOUR_MS;

@@ -37,7 +37,7 @@ export function getStreet({ label }: Pick<Address, 'label'>): string | null {
 }
 
 /** The label without its town or airport code: `Piazza del Duomo`, `Milano Malpensa`. */
-export function getShortAddressLabel(address: Pick<Address, 'label'>): string {
+function getShortAddressLabel(address: Pick<Address, 'label'>): string {
   return getStreet(address) ?? address.label.replace(/ \([A-Z]{3}\)$/, '');
 }
 

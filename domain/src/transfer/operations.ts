@@ -33,7 +33,7 @@ import { transferSearchSchema } from './search';
 
 const MAX_TERMINAL_LENGTH = 20;
 
-export const groupRequestNoteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
+const groupRequestNoteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
 
 export const timeChangeSchema = z.object({
   /** The landing time for an airport arrival, otherwise the pickup time. */

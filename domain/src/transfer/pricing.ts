@@ -55,7 +55,7 @@ export const MAX_INSTANT_QUOTE_PASSENGERS =
 export const QUOTE_VALIDITY_MINUTES = 15;
 export const GROUP_QUOTE_VALIDITY_HOURS = 48;
 
-export function calculateTransferPrice(
+function calculateTransferPrice(
   vehicleClass: VehicleClass,
   distanceKm: number,
 ): number {

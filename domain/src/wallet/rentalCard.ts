@@ -3,7 +3,7 @@ import { findChargeableCard } from './cards';
 import type { SavedCard } from './models';
 
 /** A confirmed or running rental, whose deposit and later charges go to a saved card. */
-export function isRentalUsingCard(booking: Booking): booking is RentalBooking {
+function isRentalUsingCard(booking: Booking): booking is RentalBooking {
   return (
     booking.type === 'rental' &&
     (booking.status === 'confirmed' || booking.status === 'in_progress')

@@ -36,7 +36,7 @@ const TONES = {
   { content: ColorName; background: ColorName; defaultIcon: IconName }
 >;
 
-export type BannerTone = keyof typeof TONES;
+type BannerTone = keyof typeof TONES;
 
 interface BannerProps {
   message: string;

@@ -9,14 +9,10 @@ import { View } from 'react-native';
 
 import { useStyles } from './styles';
 
-interface DividerProps {
-  vertical?: boolean;
-}
-
-export function Divider({ vertical = false }: DividerProps): ReactElement {
+export function Divider(): ReactElement {
   const styles = useStyles();
 
-  return <View style={vertical ? styles.vertical : styles.horizontal} />;
+  return <View style={styles.line} />;
 }
 
 /** Renders a divider between each pair of child elements. */

@@ -1,6 +1,5 @@
 import { createThemedStyles } from '@/theme';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
-  horizontal: { height: 1, backgroundColor: colors.border },
-  vertical: { width: 1, backgroundColor: colors.border },
+  line: { height: 1, backgroundColor: colors.border },
 }));

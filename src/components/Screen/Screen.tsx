@@ -5,8 +5,6 @@ import {
   StatusBar,
   View,
   type StatusBarStyle,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 
 import { useTheme } from '@/theme';
@@ -23,7 +21,6 @@ interface ScreenProps {
   /** The title of a tab. */
   largeTitle?: string;
   headerRight?: ReactNode;
-  onBack?: () => void;
   /** A custom fixed header, which applies the top inset itself. */
   header?: ReactNode;
   /** A `HeroHeader` that scrolls with the content. Requires `scrollable`. */
@@ -34,7 +31,6 @@ interface ScreenProps {
   /** Applies the gutter, the gap between children and the bottom inset. */
   padded?: boolean;
   statusBarStyle?: StatusBarStyle;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -42,14 +38,12 @@ export function Screen({
   title,
   largeTitle,
   headerRight,
-  onBack,
   header,
   hero,
   footer,
   scrollable = true,
   padded = true,
   statusBarStyle,
-  contentStyle,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -65,7 +59,6 @@ export function Screen({
         scrollable ? styles.grow : styles.fill,
         padded && styles.padded,
         padded && !hasFooter && { marginBottom: bottomInset },
-        contentStyle,
       ]}
     >
       {children}
@@ -88,7 +81,7 @@ export function Screen({
         />
       )}
       {title !== undefined && (
-        <ScreenHeader title={title} right={headerRight} onBack={onBack} />
+        <ScreenHeader title={title} right={headerRight} />
       )}
       {largeTitle !== undefined && (
         <LargeTitleHeader title={largeTitle} right={headerRight} />

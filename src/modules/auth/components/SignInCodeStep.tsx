@@ -10,13 +10,11 @@ import { CodeStep } from './CodeStep';
 interface SignInCodeStepProps {
   sentCode: SentCode;
   onVerified?: () => void;
-  onBack?: () => void;
 }
 
 export function SignInCodeStep({
   sentCode,
   onVerified,
-  onBack,
 }: SignInCodeStepProps): ReactElement {
   const language = useActiveLanguage();
   const verifySignInCode = useOperation('verifySignInCode');
@@ -31,7 +29,6 @@ export function SignInCodeStep({
       sentCode={sentCode}
       verification={verification}
       codeRequest={codeRequest}
-      onBack={onBack}
     />
   );
 }

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListGroup, ListRow, showToast } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useServices } from '@/hooks/useServices';
-import { useQueuedMessageCount } from '@/modules/chat/hooks/useQueuedMessageCount';
+import { useQueuedMessages } from '@/modules/chat/hooks/useQueuedMessages';
 
 export function SessionRows(): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { auth } = useServices();
   const getErrorMessage = useErrorMessage();
-  const queuedMessageCount = useQueuedMessageCount();
+  const queuedMessageCount = useQueuedMessages().length;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({
     mutationFn: () => auth.signOut(),
