@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../Banner/Banner';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Button } from '../Button/Button';
+import { RequestError } from '../RequestError/RequestError';
 import { Text } from '../Text/Text';
 
 interface ConfirmSheetProps {
@@ -19,7 +19,7 @@ interface ConfirmSheetProps {
   /** Styles the confirm button as destructive and makes cancelling the primary action. */
   destructive?: boolean;
   busy?: boolean;
-  errorMessage?: string;
+  error?: Error | null;
   children?: ReactNode;
 }
 
@@ -30,7 +30,7 @@ export function ConfirmSheet({
   onConfirm,
   destructive = false,
   busy = false,
-  errorMessage,
+  error = null,
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
@@ -58,9 +58,7 @@ export function ConfirmSheet({
     >
       <Text color="textSecondary">{message}</Text>
       {children}
-      {errorMessage !== undefined && (
-        <Banner tone="error" message={errorMessage} />
-      )}
+      <RequestError error={error} />
     </BottomSheet>
   );
 }

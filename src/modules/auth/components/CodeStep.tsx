@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   FieldError,
+  RequestError,
   Screen,
   ScreenHeader,
   showToast,
@@ -16,7 +17,6 @@ import type { CodeVerification } from '../hooks/useCodeVerification';
 import type { CodeRequest, SentCode } from '../hooks/useCodeRequest';
 import { isConnectionError } from '../isConnectionError';
 import { CodeInput } from './CodeInput';
-import { RequestError } from './RequestError';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepHeading } from './StepHeading';
 

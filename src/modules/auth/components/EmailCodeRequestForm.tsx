@@ -4,13 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components';
+import { Button, RequestError } from '@/components';
 import { useFormValidator } from '@/hooks/useFormValidator';
 
 import type { CodeRequest, SentCode } from '../hooks/useCodeRequest';
 import { isConnectionError } from '../isConnectionError';
 import { EmailField } from './EmailField';
-import { RequestError } from './RequestError';
 
 const formSchema = z.object({ email: emailSchema });
 

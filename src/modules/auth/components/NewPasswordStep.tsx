@@ -5,12 +5,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Screen, ScreenHeader, showToast } from '@/components';
+import {
+  Button,
+  RequestError,
+  Screen,
+  ScreenHeader,
+  showToast,
+} from '@/components';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useServices } from '@/hooks/useServices';
 
 import { PasswordField } from './PasswordField';
-import { RequestError } from './RequestError';
 import { StepHeading } from './StepHeading';
 
 const formSchema = z.object({ newPassword: newPasswordSchema });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
-import { Button, Screen, ScreenHeader } from '@/components';
+import { Button, RequestError, Screen, ScreenHeader } from '@/components';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useServices } from '@/hooks/useServices';
 
@@ -14,7 +14,6 @@ import { type SentCode, useSignInCodeRequest } from '../hooks/useCodeRequest';
 import { isConnectionError } from '../isConnectionError';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
-import { RequestError } from './RequestError';
 import { StepHeading } from './StepHeading';
 
 const formSchema = z.object({

@@ -3,10 +3,9 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { FormikTextField } from '@/components';
+import { FormikTextField, RequestError } from '@/components';
 
 import type { PersonalDetailsForm } from '../hooks/usePersonalDetailsForm';
-import { RequestError } from './RequestError';
 
 interface PersonalDetailsFieldsProps {
   form: PersonalDetailsForm;

@@ -18,7 +18,6 @@ import {
   showToast,
   Text,
 } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOperation } from '@/hooks/useOperation';
 import { useServerClock } from '@/hooks/useServerClock';
@@ -92,7 +91,6 @@ export function CancellationSheet({
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation('bookings');
   const { formatAmount } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const clock = useServerClock();
   const cacheBooking = useCacheBooking();
   const cancellation = useOperation('submitCancellation');
@@ -147,9 +145,7 @@ export function CancellationSheet({
       }
       cancelLabel={t('cancellation.keep')}
       busy={cancellation.isPending}
-      errorMessage={
-        cancellation.error ? getErrorMessage(cancellation.error) : undefined
-      }
+      error={cancellation.error}
       onShow={refreshFee}
       onConfirm={confirmCancellation}
       onClose={onClose}

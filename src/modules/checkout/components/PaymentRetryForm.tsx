@@ -2,8 +2,7 @@ import { type Booking, getPayableCents } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Screen } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Banner, Card, RequestError, Screen } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOperation } from '@/hooks/useOperation';
 import { createRequestId } from '@/hooks/useRequestId';
@@ -30,7 +29,6 @@ export function PaymentRetryForm({
 }: PaymentRetryFormProps): ReactElement {
   const { t } = useTranslation('checkout');
   const { formatDateTime } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const description = useBookingDescription(booking);
   const cacheBooking = useCacheBooking();
   const payment = usePaymentChoice(useSavedCards().data ?? []);
@@ -50,9 +48,7 @@ export function PaymentRetryForm({
 
   const footer = (
     <>
-      {retry.error && (
-        <Banner tone="error" message={getErrorMessage(retry.error)} />
-      )}
+      <RequestError error={retry.error} />
       <ConfirmPaymentButton
         choice={payment.choice}
         payableCents={getPayableCents(booking)}

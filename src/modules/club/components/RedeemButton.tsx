@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Button, Card, ConfirmSheet, showToast } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOperation } from '@/hooks/useOperation';
@@ -23,7 +22,6 @@ export function RedeemButton({
   const { t } = useTranslation('club');
   const { formatPrice, getLocalizedText } = useFormatters();
   const getPointsLabel = usePointsLabel();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const redemption = useOperation('redeemReward');
   const [requestId, renewRequestId] = useRequestId();
@@ -65,9 +63,7 @@ export function RedeemButton({
           points: getPointsLabel(reward.costPoints),
         })}
         busy={redemption.isPending}
-        errorMessage={
-          redemption.error ? getErrorMessage(redemption.error) : undefined
-        }
+        error={redemption.error}
         onConfirm={() =>
           redemption.mutate(
             { requestId, rewardId: reward.id },

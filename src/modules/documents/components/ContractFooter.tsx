@@ -2,11 +2,10 @@ import { type Booking, type Contract, getContractStatus } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Text } from '@/components';
+import { Banner, Button, RequestError, Text } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOperation } from '@/hooks/useOperation';
-import { RequestError } from '@/modules/auth/components/RequestError';
 
 interface ContractFooterProps {
   contract: Contract;

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DiscardGuard,
+  RequestError,
   Screen,
   SegmentedControl,
   showToast,
@@ -13,8 +15,6 @@ import {
 } from '@/components';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useOperation } from '@/hooks/useOperation';
-import { DiscardGuard } from '@/modules/auth/components/DiscardGuard';
-import { RequestError } from '@/modules/auth/components/RequestError';
 
 import { getInitialValues } from '../invoiceDetailsForm';
 import { CountryField } from './CountryField';

@@ -6,9 +6,14 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconLabel, ListGroup, Screen } from '@/components';
-import { DiscardGuard } from '@/modules/auth/components/DiscardGuard';
-import { RequestError } from '@/modules/auth/components/RequestError';
+import {
+  Button,
+  DiscardGuard,
+  IconLabel,
+  ListGroup,
+  RequestError,
+  Screen,
+} from '@/components';
 
 import { useIdentitySubmission } from '../hooks/useIdentitySubmission';
 import { REVIEW_HOURS } from '../reviewHours';

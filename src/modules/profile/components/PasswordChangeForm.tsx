@@ -10,12 +10,11 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
-import { Button, showToast } from '@/components';
+import { Button, RequestError, showToast } from '@/components';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useServices } from '@/hooks/useServices';
 import { PasswordField } from '@/modules/auth/components/PasswordField';
-import { RequestError } from '@/modules/auth/components/RequestError';
 
 const formSchema = z.object({
   currentPassword: currentPasswordSchema,

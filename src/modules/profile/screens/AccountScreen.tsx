@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DiscardGuard,
   ListGroup,
   ListRow,
   Screen,
   Section,
   showToast,
 } from '@/components';
-import { DiscardGuard } from '@/modules/auth/components/DiscardGuard';
 import { PersonalDetailsFields } from '@/modules/auth/components/PersonalDetailsFields';
 import { UserGate } from '@/modules/auth/components/UserGate';
 import { usePersonalDetailsForm } from '@/modules/auth/hooks/usePersonalDetailsForm';

@@ -91,9 +91,7 @@ export function DeleteAccountScreen({
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.cancel')}
         busy={deleteAccount.isPending}
-        errorMessage={
-          deleteAccount.error ? getErrorMessage(deleteAccount.error) : undefined
-        }
+        error={deleteAccount.error}
         onConfirm={() =>
           deleteAccount.mutate({}, { onSuccess: () => void auth.signOut() })
         }

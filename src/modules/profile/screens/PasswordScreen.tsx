@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, ScreenHeader } from '@/components';
+import { Button, RequestError, Screen, ScreenHeader } from '@/components';
 import { useServices } from '@/hooks/useServices';
 import { NewPasswordStep } from '@/modules/auth/components/NewPasswordStep';
-import { RequestError } from '@/modules/auth/components/RequestError';
 import { SignInCodeStep } from '@/modules/auth/components/SignInCodeStep';
 import { StepHeading } from '@/modules/auth/components/StepHeading';
 import { UserGate } from '@/modules/auth/components/UserGate';

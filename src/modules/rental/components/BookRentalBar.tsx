@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, OfflineBanner, Text } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Button, OfflineBanner, RequestError, Text } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStartCheckout } from '@/modules/checkout/hooks/useStartCheckout';
@@ -25,14 +24,13 @@ export function BookRentalBar({
     results;
   const { t } = useTranslation('rental');
   const { formatPrice } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const startCheckout = useStartCheckout();
 
   return (
     <>
       <OfflineBanner />
-      {refusal && <Banner tone="error" message={getErrorMessage(refusal)} />}
+      <RequestError error={refusal} />
       <View style={styles.row}>
         <View style={styles.half}>
           <Text aria-live="polite" variant="title" tabular>

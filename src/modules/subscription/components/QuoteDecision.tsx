@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ConfirmSheet } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOperation } from '@/hooks/useOperation';
@@ -23,7 +22,6 @@ export function QuoteDecision({
   const { t } = useTranslation('subscription');
   const { formatPrice } = useFormatters();
   const getStartMonthLabel = useStartMonthLabel();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const submission = useOperation('decideSubscriptionQuote');
   const [decision, setDecision] = useState<Decision>('accepted');
@@ -77,9 +75,7 @@ export function QuoteDecision({
         cancelLabel={t('decision.cancel')}
         destructive={decision === 'declined'}
         busy={submission.isPending}
-        errorMessage={
-          submission.error ? getErrorMessage(submission.error) : undefined
-        }
+        error={submission.error}
         onConfirm={submitDecision}
         onClose={() => setIsConfirming(false)}
       />

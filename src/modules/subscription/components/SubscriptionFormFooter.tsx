@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, OfflineBanner } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Banner, Button, RequestNotice } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { SubscriptionFormState } from '../hooks/useSubscriptionForm';
@@ -15,7 +14,6 @@ export function SubscriptionFormFooter({
 }): ReactElement {
   const { t } = useTranslation('subscription');
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
 
   if (form.isSubmitted) {
@@ -37,10 +35,7 @@ export function SubscriptionFormFooter({
   }
   return (
     <>
-      <OfflineBanner />
-      {isOnline && form.error && (
-        <Banner tone="error" message={getErrorMessage(form.error)} />
-      )}
+      <RequestNotice error={form.error} />
       <Button
         label={t('form.submit')}
         busy={form.isSubmitting}

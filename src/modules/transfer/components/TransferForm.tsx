@@ -14,6 +14,7 @@ import {
   FormColumns,
   FormRow,
   IconButton,
+  RequestNotice,
   Stepper,
 } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -25,7 +26,6 @@ import { AirportFields } from './form/AirportFields';
 import { GroupFields } from './form/GroupFields';
 import { ScheduleFields } from './form/ScheduleFields';
 import { VehicleClassField } from './form/VehicleClassField';
-import { RequestNotice } from './RequestNotice';
 
 export function TransferForm({ mode }: { mode: TransferMode }): ReactElement {
   const { t } = useTranslation('transfer');
@@ -40,7 +40,7 @@ export function TransferForm({ mode }: { mode: TransferMode }): ReactElement {
     <FormCard
       footer={
         <>
-          <RequestNotice errorMessage={form.requestError} />
+          <RequestNotice error={form.requestError} />
           <Button
             label={t(
               values.passengers > MAX_INSTANT_QUOTE_PASSENGERS

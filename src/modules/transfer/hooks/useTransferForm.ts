@@ -11,7 +11,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useServerClock } from '@/hooks/useServerClock';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -35,7 +34,7 @@ export interface TransferFormState {
   values: TransferFormValues;
   schedule: Schedule;
   errors: Partial<Record<keyof TransferSearch, string>>;
-  requestError: string | undefined;
+  requestError: Error | null;
   isSubmitting: boolean;
   updateDraft: (changes: Partial<TransferDraft>) => void;
   setPassengers: (passengers: number) => void;
@@ -76,7 +75,6 @@ export function useTransferForm(mode: TransferMode): TransferFormState {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const clock = useServerClock();
-  const getErrorMessage = useErrorMessage();
   const validateSearch = useFormValidator(transferSearchSchema);
   const draft = useAppSelector(selectTransferDraft);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -110,9 +108,7 @@ export function useTransferForm(mode: TransferMode): TransferFormState {
     values,
     schedule,
     errors: wasSubmitted ? validateSearch(values) : {},
-    requestError: quoteRequest.error
-      ? getErrorMessage(quoteRequest.error)
-      : undefined,
+    requestError: quoteRequest.error,
     isSubmitting: quoteRequest.isPending || schedule.isLookingUpFlight,
     updateDraft,
     setPassengers: passengers =>

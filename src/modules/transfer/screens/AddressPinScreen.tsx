@@ -10,10 +10,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen, Skeleton, Text, TextField } from '@/components';
+import {
+  Button,
+  RequestNotice,
+  Screen,
+  Skeleton,
+  Text,
+  TextField,
+} from '@/components';
 import type { MapViewport } from '@/device/map';
 import { useDevice } from '@/hooks/useDevice';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useServices } from '@/hooks/useServices';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
@@ -22,7 +28,6 @@ import { spacing } from '@/theme';
 
 import { MapControls, useMapInsets } from '../components/MapControls';
 import { MapPanel } from '../components/MapPanel';
-import { RequestNotice } from '../components/RequestNotice';
 import { useChooseAddress } from '../hooks/useChooseAddress';
 import { getCoordinates } from '../utils/getCoordinates';
 
@@ -45,7 +50,6 @@ export function AddressPinScreen({
   const { t } = useTranslation(['transfer', 'common']);
   const { MapView } = useDevice();
   const { api } = useServices();
-  const getErrorMessage = useErrorMessage();
   const chooseAddress = useChooseAddress(field);
   const mapInsets = useMapInsets();
   const draftAddress = useAppSelector(selectTransferDraft)[field];
@@ -136,13 +140,7 @@ export function AddressPinScreen({
             returnKeyType="done"
           />
         )}
-        <RequestNotice
-          errorMessage={
-            locationQuery.error
-              ? getErrorMessage(locationQuery.error)
-              : undefined
-          }
-        />
+        <RequestNotice error={locationQuery.error} />
         {locationQuery.error ? (
           <Button
             icon="refresh"

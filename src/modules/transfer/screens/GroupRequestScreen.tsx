@@ -18,12 +18,12 @@ import {
   Icon,
   IconLabel,
   type IconName,
+  RequestNotice,
   RouteStops,
   Screen,
   Text,
   TextField,
 } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -37,7 +37,6 @@ import {
   transferFormActions,
 } from '@/store/transferForm.slice';
 
-import { RequestNotice } from '../components/RequestNotice';
 import { usePartySummary } from '../hooks/usePartySummary';
 
 const REASON_ICONS: Record<GroupRequestReason, IconName> = {
@@ -54,7 +53,6 @@ export function GroupRequestScreen({
   const { search, reason } = route.params;
   const { t } = useTranslation(['transfer', 'common']);
   const { formatDateTime } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isSignedIn = useUserId() !== null;
@@ -110,11 +108,7 @@ export function GroupRequestScreen({
       title={t('group.title')}
       footer={
         <>
-          <RequestNotice
-            errorMessage={
-              submission.error ? getErrorMessage(submission.error) : undefined
-            }
-          />
+          <RequestNotice error={submission.error} />
           <Button
             label={t(isSignedIn ? 'group.send' : 'group.signInToSend')}
             busy={submission.isPending}

@@ -16,11 +16,11 @@ import {
   Card,
   Divider,
   ListGroup,
+  RequestNotice,
   Screen,
   showToast,
   Skeleton,
 } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOperation } from '@/hooks/useOperation';
@@ -32,7 +32,6 @@ import { radii } from '@/theme';
 import { TransferBookingLoader } from '../components/booking/TransferBookingLoader';
 import { FlightNumberField } from '../components/form/FlightNumberField';
 import { ScheduleFields } from '../components/form/ScheduleFields';
-import { RequestNotice } from '../components/RequestNotice';
 import { useSchedule } from '../hooks/useSchedule';
 
 export function TransferTimeChangeScreen({
@@ -59,7 +58,6 @@ function TimeChangeForm({
   const { trip } = booking;
   const { t } = useTranslation('transfer');
   const { formatDateTime, formatPrice } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const navigation = useNavigation();
   const clock = useServerClock();
   const isOnline = useIsOnline();
@@ -108,11 +106,7 @@ function TimeChangeForm({
       )}
       footer={
         <>
-          <RequestNotice
-            errorMessage={
-              timeChange.error ? getErrorMessage(timeChange.error) : undefined
-            }
-          />
+          <RequestNotice error={timeChange.error} />
           <Button
             label={t('timeChange.save')}
             busy={timeChange.isPending || schedule.isLookingUpFlight}

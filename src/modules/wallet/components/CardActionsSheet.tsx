@@ -7,12 +7,12 @@ import {
   Button,
   ListGroup,
   ListRow,
+  RequestError,
   showToast,
   Text,
 } from '@/components';
 import { useOperation } from '@/hooks/useOperation';
 import { useServerClock } from '@/hooks/useServerClock';
-import { RequestError } from '@/modules/auth/components/RequestError';
 
 interface CardActionsSheetProps {
   card: SavedCard;

@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components';
+import { Button, OfflineBanner } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStartCheckout } from '@/modules/checkout/hooks/useStartCheckout';
 
-import { RequestNotice } from '../RequestNotice';
 import { RequoteButton } from './RequoteButton';
 
 interface QuoteActionsProps {
@@ -45,7 +44,7 @@ export function QuoteActions({
   }
   return (
     <>
-      <RequestNotice />
+      <OfflineBanner />
       <Button
         label={t('quote.continue', {
           vehicleClass: t(`classes.${vehicleClass}`),

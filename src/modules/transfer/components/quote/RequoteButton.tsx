@@ -3,14 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Button, RequestNotice } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { homeActions } from '@/store/home.slice';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useQuoteRequest } from '../../hooks/useQuoteRequest';
-import { RequestNotice } from '../RequestNotice';
 
 interface RequoteButtonProps {
   quote: Quote;
@@ -25,7 +23,6 @@ export function RequoteButton({
   const { t } = useTranslation('transfer');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { requestQuote, isPending, error } = useQuoteRequest(onRequote);
 
@@ -36,9 +33,7 @@ export function RequoteButton({
 
   return (
     <>
-      <RequestNotice
-        errorMessage={error ? getErrorMessage(error) : undefined}
-      />
+      <RequestNotice error={error} />
       {hasErrorCode(error, 'pickup_too_soon') ? (
         <Button
           icon="time-outline"

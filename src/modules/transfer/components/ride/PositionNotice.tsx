@@ -2,12 +2,12 @@ import { MINUTE_MS, SECOND_MS } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, StaleDataBanner } from '@/components';
+import { Banner, OfflineBanner, StaleDataBanner } from '@/components';
 import { useDataAge } from '@/hooks/useDataAge';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 
 import { useRide } from '../../hooks/useRide';
-import { RequestNotice } from '../RequestNotice';
 
 const STALE_POSITION_MS = 2 * MINUTE_MS;
 const AGE_CHECK_INTERVAL_MS = 15 * SECOND_MS;
@@ -34,12 +34,16 @@ export function PositionNotice({
   bookingId: string;
 }): ReactElement {
   const { t } = useTranslation('transfer');
+  const isOnline = useIsOnline();
   const rideQuery = useRide(bookingId);
   const ride = rideQuery.data;
 
   if (!ride || ride.driverLat === null) {
+    if (!isOnline) {
+      return <OfflineBanner />;
+    }
     return rideQuery.isStale ? (
-      <RequestNotice errorMessage={t('ride.positionUnavailable')} />
+      <Banner tone="error" message={t('ride.positionUnavailable')} />
     ) : (
       <Banner icon="navigate-outline" message={t('ride.waitingForPosition')} />
     );

@@ -6,7 +6,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components';
+import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
 
 interface DiscardGuardProps {
   isEnabled: boolean;
@@ -20,30 +20,30 @@ export function DiscardGuard({
   title,
   message,
 }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
   usePreventRemove(isEnabled, ({ data }) => {
     setBlockedAction(data.action);
-    setIsAsking(true);
+    setIsConfirming(true);
   });
 
   return (
     <ConfirmSheet
-      isVisible={isAsking}
+      isVisible={isConfirming}
       destructive
       title={title}
       message={message}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
-      onConfirm={() => setIsAsking(false)}
+      onConfirm={() => setIsConfirming(false)}
       onClose={() => {
         setBlockedAction(null);
-        setIsAsking(false);
+        setIsConfirming(false);
       }}
       onHidden={() => blockedAction && navigation.dispatch(blockedAction)}
     />

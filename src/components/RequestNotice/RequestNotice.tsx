@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Banner, OfflineBanner } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { OfflineBanner } from '../OfflineBanner/OfflineBanner';
+import { RequestError } from '../RequestError/RequestError';
 
 /** Sits above a button that calls the server, and says why it is disabled or why it failed. */
 export function RequestNotice({
-  errorMessage,
+  error,
 }: {
-  errorMessage?: string;
-}): ReactElement | null {
+  error: Error | null;
+}): ReactElement {
   const isOnline = useIsOnline();
 
-  if (!isOnline) {
-    return <OfflineBanner />;
-  }
-  return errorMessage ? <Banner tone="error" message={errorMessage} /> : null;
+  return isOnline ? <RequestError error={error} /> : <OfflineBanner />;
 }
