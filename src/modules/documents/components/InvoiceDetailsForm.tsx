@@ -1,4 +1,8 @@
-import { invoiceDetailsSchema, type User } from '@corsia/domain';
+import {
+  formatFullName,
+  invoiceDetailsSchema,
+  type User,
+} from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { type ReactElement, useEffect } from 'react';
@@ -67,7 +71,7 @@ export function InvoiceDetailsForm({ user }: { user: User }): ReactElement {
         />
         <Text variant="caption" color="textSecondary">
           {t(`details.introductions.${buyerType}`, {
-            name: `${user.firstName} ${user.lastName}`,
+            name: formatFullName(user),
           })}
         </Text>
         <CountryField

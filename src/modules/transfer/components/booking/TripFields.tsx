@@ -1,5 +1,6 @@
 import {
   canChangeTransferTime,
+  formatFullName,
   formatPhoneNumber,
   getIncludedWaitingMinutes,
   MINUTE_MS,
@@ -58,9 +59,7 @@ export function TripFields({
               ? 'details.airportMeeting'
               : 'details.streetMeeting',
             {
-              name:
-                passengerName ??
-                `${booking.customer.firstName} ${booking.customer.lastName}`,
+              name: passengerName ?? formatFullName(booking.customer),
             },
           )}
           subtitle={t('details.waiting', {
