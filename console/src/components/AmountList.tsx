@@ -24,3 +24,10 @@ export function AmountList({ lines }: { lines: AmountLine[] }): ReactElement {
     </dl>
   );
 }
+
+export function AmountTotal({
+  label,
+  amountCents,
+}: Omit<AmountLine, 'isTotal'>): ReactElement {
+  return <AmountList lines={[{ label, amountCents, isTotal: true }]} />;
+}

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../components/AmountList';
+import { AmountTotal } from '../../components/AmountList';
 import {
   AmountField,
   createOptions,
@@ -66,14 +66,9 @@ export function GroupQuoteDialog({
               )}
             />
           </FieldGrid>
-          <AmountList
-            lines={[
-              {
-                label: t('requests.groups.customerPays'),
-                amountCents: parseAmountCents(totalCents),
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t('requests.groups.customerPays')}
+            amountCents={parseAmountCents(totalCents)}
           />
         </>
       )}

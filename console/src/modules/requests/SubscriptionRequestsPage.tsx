@@ -6,7 +6,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../components/AmountList';
+import { AmountTotal } from '../../components/AmountList';
 import { Button } from '../../components/Button';
 import { QueueLink } from '../../components/SplitView';
 import { AmountField } from '../../forms/fields';
@@ -68,16 +68,11 @@ function SubscriptionQuoteDialog({
             label={t('requests.subscriptions.monthlyFee')}
             hint={t('requests.includesVat')}
           />
-          <AmountList
-            lines={[
-              {
-                label: t('requests.subscriptions.total', {
-                  months: request.months,
-                }),
-                amountCents: parseAmountCents(monthlyFeeCents) * request.months,
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t('requests.subscriptions.total', {
+              months: request.months,
+            })}
+            amountCents={parseAmountCents(monthlyFeeCents) * request.months}
           />
         </>
       )}

@@ -2,7 +2,7 @@ import type { Handover } from '@corsia/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountTotal } from '../../../components/AmountList';
 import {
   CheckboxField,
   createOptions,
@@ -69,14 +69,9 @@ export function HandoverDialog(props: ActionDialogProps): ReactNode {
               label={t('bookings.actions.handOverRental.signedOnPaper')}
             />
           )}
-          <AmountList
-            lines={[
-              {
-                label: t(`bookings.actions.handOverRental.${depositMethod}`),
-                amountCents: booking.vehicle.depositCents,
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t(`bookings.actions.handOverRental.${depositMethod}`)}
+            amountCents={booking.vehicle.depositCents}
           />
         </>
       )}

@@ -2,7 +2,7 @@ import { getOwedCents } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountList, AmountTotal } from '../../../components/AmountList';
 import { createOptions, SelectField } from '../../../forms/fields';
 import { useChargeLabels } from '../useChargeLabels';
 import {
@@ -32,14 +32,9 @@ export function LaterChargeDialog(props: ActionDialogProps): ReactElement {
       {({ charge }) => (
         <>
           <ChargeFields name="charge" />
-          <AmountList
-            lines={[
-              {
-                label: t('bookings.actions.addLaterCharge.amount'),
-                amountCents: parseCharge(charge).amountCents,
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t('bookings.actions.addLaterCharge.amount')}
+            amountCents={parseCharge(charge).amountCents}
           />
         </>
       )}

@@ -2,7 +2,7 @@ import { getRefundableCents, listRefundableCharges } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountTotal } from '../../../components/AmountList';
 import { AmountField, SelectField } from '../../../forms/fields';
 import { parseAmountCents } from '../../../forms/numberText';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -56,14 +56,9 @@ export function RefundDialog(props: ActionDialogProps): ReactElement {
             options={options}
           />
           <AmountField name="amountCents" label={t('common.amount')} />
-          <AmountList
-            lines={[
-              {
-                label: getTotalLabel(settlementId),
-                amountCents: parseAmountCents(amountCents),
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={getTotalLabel(settlementId)}
+            amountCents={parseAmountCents(amountCents)}
           />
         </>
       )}

@@ -6,7 +6,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountTotal } from '../../../components/AmountList';
 import { FieldGrid, TextField } from '../../../forms/fields';
 import {
   ActionDialog,
@@ -74,14 +74,9 @@ export function RideStepDialog(props: ActionDialogProps): ReactNode {
     >
       {() =>
         status === 'completed' && (
-          <AmountList
-            lines={[
-              {
-                label: t(`bookings.actions.advanceRide.${amountKind}`),
-                amountCents: getPayableCents(booking),
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t(`bookings.actions.advanceRide.${amountKind}`)}
+            amountCents={getPayableCents(booking)}
           />
         )
       }
