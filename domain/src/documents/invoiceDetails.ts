@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { ErrorCode } from '../api/errorCodes';
 import { MAX_NAME_LENGTH, textSchema } from '../text';
 import { COUNTRY_CODES, ITALY } from './countries';
-import type { InvoiceDetails } from './models';
+import { BUYER_TYPES, type InvoiceDetails } from './models';
 
 // FatturaPA's limits, so that the legal invoice shortens nothing that the customer typed here.
 const MAX_COMPANY_NAME_LENGTH = 80;
@@ -31,7 +31,7 @@ const codeSchema = createTextSchema(MAX_CODE_LENGTH).transform(text =>
 );
 
 const fieldsSchema = z.object({
-  buyerType: z.enum(['private', 'business']),
+  buyerType: z.enum(BUYER_TYPES),
   companyName: createTextSchema(MAX_COMPANY_NAME_LENGTH),
   invoiceTaxCode: codeSchema,
   vatNumber: codeSchema,

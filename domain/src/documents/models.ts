@@ -13,9 +13,11 @@ export interface Seller {
   phone: string;
 }
 
+export const BUYER_TYPES = ['private', 'business'] as const;
+
 /** Only the server writes these, through `invoiceDetailsSchema`. */
 export interface InvoiceDetails {
-  buyerType: 'private' | 'business';
+  buyerType: (typeof BUYER_TYPES)[number];
   companyName: string | null;
   invoiceTaxCode: string | null;
   /** Without the country prefix. */

@@ -1,12 +1,13 @@
 import {
+  BUYER_TYPES,
   COUNTRY_CODES,
+  createInvoiceDetailsValues,
   formatFullName,
   getCountryName,
   getInvoiceFieldRules,
   type Invoice,
-  type InvoiceDetails,
   type InvoiceDetailsField,
-  ITALY,
+  type InvoiceDetailsValues,
 } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,25 +16,11 @@ import { createOptions, SelectField, TextField } from '../../forms/fields';
 import { OperationDialog } from '../../forms/OperationDialog';
 import { useFormatters } from '../../hooks/useFormatters';
 
-type DetailsValues = Pick<InvoiceDetails, 'buyerType' | 'country'> &
-  Record<InvoiceDetailsField, string>;
-
-const BUYER_TYPES: InvoiceDetails['buyerType'][] = ['private', 'business'];
-const EMPTY_DETAILS: DetailsValues = {
-  buyerType: 'private',
-  country: ITALY,
-  companyName: '',
-  vatNumber: '',
-  invoiceTaxCode: '',
-  street: '',
-  postalCode: '',
-  city: '',
-  province: '',
-  recipientCode: '',
-  pecAddress: '',
-};
-
-function DetailsFields({ details }: { details: DetailsValues }): ReactElement {
+function DetailsFields({
+  details,
+}: {
+  details: InvoiceDetailsValues;
+}): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const rules = getInvoiceFieldRules(details);
@@ -93,7 +80,7 @@ export function BillingDetailsDialog({
       submitLabel={t('invoices.details.submit')}
       successMessage={t('invoices.details.done', { reference })}
       isWide
-      initialValues={{ details: EMPTY_DETAILS }}
+      initialValues={{ details: createInvoiceDetailsValues(null) }}
       buildInput={({ details }) => ({ invoiceId: invoice.id, details })}
       onClose={onClose}
     >

@@ -1,4 +1,8 @@
-import { getInvoiceFieldRules, type InvoiceDetailsField } from '@corsia/domain';
+import {
+  getInvoiceFieldRules,
+  type InvoiceDetailsField,
+  type InvoiceDetailsValues,
+} from '@corsia/domain';
 import { useFormikContext } from 'formik';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +10,7 @@ import type { TextInput } from 'react-native';
 
 import { FormikTextField } from '@/components';
 
-import {
-  getInputProps,
-  type InvoiceDetailsValues,
-} from '../invoiceDetailsForm';
+import { getInputProps } from '../getInputProps';
 
 /** The text fields that apply to the chosen buyer type and country. */
 export function InvoiceDetailsFields(): ReactElement {

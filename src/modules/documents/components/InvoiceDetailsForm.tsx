@@ -1,4 +1,6 @@
 import {
+  BUYER_TYPES,
+  createInvoiceDetailsValues,
   formatFullName,
   invoiceDetailsSchema,
   type User,
@@ -20,18 +22,15 @@ import {
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useOperation } from '@/hooks/useOperation';
 
-import { getInitialValues } from '../invoiceDetailsForm';
 import { CountryField } from './CountryField';
 import { InvoiceDetailsFields } from './InvoiceDetailsFields';
-
-const BUYER_TYPES = ['private', 'business'] as const;
 
 export function InvoiceDetailsForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const navigation = useNavigation();
   const save = useOperation('saveInvoiceDetails');
   const form = useFormik({
-    initialValues: getInitialValues(user.invoiceDetails),
+    initialValues: createInvoiceDetailsValues(user.invoiceDetails),
     validate: useFormValidator(invoiceDetailsSchema),
     onSubmit: (values, { setSubmitting }) =>
       save.mutate(values, { onSettled: () => setSubmitting(false) }),

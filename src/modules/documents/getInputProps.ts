@@ -1,33 +1,5 @@
-import {
-  type InvoiceDetails,
-  type InvoiceDetailsField,
-  ITALY,
-} from '@corsia/domain';
+import { type InvoiceDetailsField, ITALY } from '@corsia/domain';
 import type { TextInputProps } from 'react-native';
-
-export type InvoiceDetailsValues = Pick<
-  InvoiceDetails,
-  'buyerType' | 'country'
-> &
-  Record<InvoiceDetailsField, string>;
-
-export function getInitialValues(
-  details: InvoiceDetails | null,
-): InvoiceDetailsValues {
-  return {
-    buyerType: details?.buyerType ?? 'private',
-    country: details?.country ?? ITALY,
-    companyName: details?.companyName ?? '',
-    vatNumber: details?.vatNumber ?? '',
-    invoiceTaxCode: details?.invoiceTaxCode ?? '',
-    street: details?.street ?? '',
-    postalCode: details?.postalCode ?? '',
-    city: details?.city ?? '',
-    province: details?.province ?? '',
-    recipientCode: details?.recipientCode ?? '',
-    pecAddress: details?.pecAddress ?? '',
-  };
-}
 
 const CODE_INPUT: TextInputProps = {
   autoCapitalize: 'characters',
