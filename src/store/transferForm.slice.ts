@@ -1,8 +1,9 @@
-import type {
-  Address,
-  TransferBooking,
-  TransferMode,
-  VehicleClass,
+import {
+  type Address,
+  getTransferMode,
+  type TransferBooking,
+  type TransferMode,
+  type VehicleClass,
 } from '@corsia/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -84,16 +85,16 @@ export const transferFormSlice = createSlice({
     /** Fills the form with the route and party of a booking, for a new date. */
     repeatTrip: (
       state,
-      { payload: { type, trip, vehicleClass } }: PayloadAction<TransferBooking>,
+      { payload: booking }: PayloadAction<TransferBooking>,
     ) => {
-      const mode: TransferMode = type === 'minibus' ? 'minibus' : 'chauffeur';
+      const { trip, vehicleClass } = booking;
       state.draft = {
         ...initialState.draft,
         pickup: trip.pickup,
         dropOff: trip.dropOff,
         passengerCounts: {
           ...state.draft.passengerCounts,
-          [mode]: trip.passengers,
+          [getTransferMode(booking)]: trip.passengers,
         },
         luggage: trip.luggage,
         preferredClass: vehicleClass,

@@ -1,4 +1,5 @@
 import {
+  type CustomerContact,
   formatFullName,
   formatPhoneNumber,
   type IdentityStatus,
@@ -34,12 +35,10 @@ export function IdentityBadge({
   );
 }
 
-type Contact = Pick<User, 'firstName' | 'lastName' | 'email' | 'phone'>;
-
 interface CustomerPanelProps {
   userId: string;
   /** A document's own copy of the customer, shown once the account is deleted. */
-  storedContact?: Contact;
+  storedContact?: CustomerContact;
   hasChatLink?: boolean;
 }
 
@@ -52,7 +51,7 @@ export function CustomerPanel({
   const { formatDate, formatInteger } = useFormatters();
   const userQuery = useLiveDocument('users', userId);
 
-  function listContactProperties(contact: Contact): Property[] {
+  function listContactProperties(contact: CustomerContact): Property[] {
     return [
       { label: t('common.customer.name'), value: formatFullName(contact) },
       {

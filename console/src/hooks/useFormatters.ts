@@ -4,7 +4,7 @@ import {
   formatRomeTime,
   type Language,
   languageSchema,
-  parseRomeTime,
+  parseRomeMonth,
   TIME_PATTERN,
 } from '@corsia/domain';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function useFormatters(): Formatters {
     formatDateTime: epochMs =>
       formatRomeTime(epochMs, `D MMM YYYY, ${TIME_PATTERN}`, language),
     formatMonth: month =>
-      formatRomeTime(parseRomeTime(`${month}-01 00:00`), 'MMMM YYYY', language),
+      formatRomeTime(parseRomeMonth(month), 'MMMM YYYY', language),
     formatTime: epochMs => formatRomeTime(epochMs, TIME_PATTERN),
   };
 }

@@ -32,6 +32,12 @@ export interface User {
   createdAt: number;
 }
 
+/** The copy of a customer's details that a booking or a request keeps. */
+export type CustomerContact = Pick<
+  User,
+  'firstName' | 'lastName' | 'email' | 'phone'
+>;
+
 /** Exists while the Auth user with this id holds the `agent` role. */
 export interface Agent {
   id: string;

@@ -1,3 +1,4 @@
+import type { CustomerContact } from '../account';
 import type { Branch, Extra, Vehicle } from '../catalogue';
 import type { PriceLine } from '../money';
 import type { Language } from '../text';
@@ -73,12 +74,7 @@ export interface BookingBase extends DerivedBookingFields {
   /** The `submitCheckout` request that made it, by which the app recognizes it after a lost reply. */
   requestId: string;
   userId: string;
-  customer: {
-    firstName: string;
-    lastName: string;
-    email: string;
-    phone: string;
-  };
+  customer: CustomerContact;
   language: Language;
   status: BookingStatus;
   statusHistory: StatusChange[];

@@ -1,4 +1,4 @@
-import type { User } from '../account';
+import type { CustomerContact } from '../account';
 import type { SubscriptionTerms } from './terms';
 
 export const SUBSCRIPTION_REQUEST_STATUSES = [
@@ -13,7 +13,7 @@ export type SubscriptionRequestStatus =
 export interface SubscriptionRequest extends SubscriptionTerms {
   id: string;
   userId: string;
-  customer: Pick<User, 'firstName' | 'lastName' | 'email' | 'phone'>;
+  customer: CustomerContact;
   /** Indicative while the status is `requested`, and the agent's latest quote afterwards. */
   monthlyFeeCents: number;
   /** How many quotes the agents have sent. Each has its own chat card. */

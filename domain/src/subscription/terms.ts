@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { VEHICLE_CATEGORIES } from '../catalogue/models';
-import { addRomeCalendarUnits, formatRomeTime } from '../time';
+import { addRomeCalendarUnits, formatRomeTime, MONTH_PATTERN } from '../time';
 
 export const MIN_SUBSCRIPTION_MONTHS = 3;
 export const MAX_SUBSCRIPTION_MONTHS = 24;
@@ -22,7 +22,7 @@ export type SubscriptionTerms = z.infer<typeof subscriptionTermsSchema>;
 function getMonthAfter(nowMs: number, monthCount: number): string {
   return formatRomeTime(
     addRomeCalendarUnits(nowMs, monthCount, 'month'),
-    'YYYY-MM',
+    MONTH_PATTERN,
   );
 }
 

@@ -13,6 +13,7 @@ import { DAY_MS, HOUR_MS } from './units';
 
 dayjs.extend(utc);
 
+export const MONTH_PATTERN = 'YYYY-MM';
 export const DATE_PATTERN = 'YYYY-MM-DD';
 export const TIME_PATTERN = 'HH:mm';
 const WALL_CLOCK_PATTERN = `${DATE_PATTERN} ${TIME_PATTERN}`;
@@ -61,6 +62,11 @@ export function parseRomeTime(wallClock: string): number {
   }
   const summerTimeMs = wallClockAsUtc.valueOf() - SUMMER_OFFSET_MS;
   return wallClockAsUtc.valueOf() - getRomeOffsetMs(summerTimeMs);
+}
+
+/** The first instant of `month` (`YYYY-MM`) in Italy. */
+export function parseRomeMonth(month: string): number {
+  return parseRomeTime(`${month}-01 00:00`);
 }
 
 /** False for the hour that the March clock change skips. */

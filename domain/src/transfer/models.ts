@@ -1,3 +1,4 @@
+import type { CustomerContact } from '../account';
 import type { Coordinates } from '../geo';
 
 export const VEHICLE_CLASSES = ['sedan', 'van', 'luxury', 'minibus'] as const;
@@ -74,12 +75,7 @@ export type QuoteOutcome =
 export interface GroupRequest {
   id: string;
   userId: string;
-  customer: {
-    firstName: string;
-    lastName: string;
-    email: string;
-    phone: string;
-  };
+  customer: CustomerContact;
   reason: GroupRequestReason;
   search: TransferSearch;
   trip: TransferTrip;

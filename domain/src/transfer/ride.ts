@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { BookingStatus, TransferBooking } from '../booking/models';
 import { coordinatesSchema } from '../geo';
 import { documentIdSchema, instantSchema } from '../text';
-import type { Address, TransferTrip } from './models';
+import type { Address, TransferMode, TransferTrip } from './models';
 
 const AIRPORT_WAITING_MINUTES = 60;
 const STANDARD_WAITING_MINUTES = 15;
@@ -98,4 +98,11 @@ export function getScheduledAt({
   trip,
 }: Pick<TransferBooking, 'pickupAt' | 'trip'>): number {
   return trip.scheduledArrivalAt ?? pickupAt;
+}
+
+/** The search form that makes a booking of this type. */
+export function getTransferMode({
+  type,
+}: Pick<TransferBooking, 'type'>): TransferMode {
+  return type === 'minibus' ? 'minibus' : 'chauffeur';
 }

@@ -1,5 +1,5 @@
 import type { CardSummary } from '../booking';
-import { formatRomeTime } from '../time';
+import { formatRomeTime, MONTH_PATTERN } from '../time';
 import type { SavedCard } from './models';
 
 export const MAX_SAVED_CARD_COUNT = 10;
@@ -14,7 +14,7 @@ function padMonth(month: number): string {
 export function isCardExpired(card: CardExpiry, epochMs: number): boolean {
   return (
     `${card.expYear}-${padMonth(card.expMonth)}` <
-    formatRomeTime(epochMs, 'YYYY-MM')
+    formatRomeTime(epochMs, MONTH_PATTERN)
   );
 }
 

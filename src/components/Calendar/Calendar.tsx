@@ -2,6 +2,7 @@ import {
   addRomeCalendarUnits,
   DATE_PATTERN,
   formatRomeTime,
+  MONTH_PATTERN,
 } from '@corsia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,6 @@ import { parseCalendarDate } from './parseCalendarDate';
 import { useStyles } from './styles';
 
 const MONDAY_INDEX = 1;
-const MONTH_PATTERN = 'YYYY-MM';
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 export function Calendar(props: CalendarProps): ReactElement {

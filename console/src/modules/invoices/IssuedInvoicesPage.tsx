@@ -1,7 +1,8 @@
 import {
   addRomeCalendarUnits,
   formatRomeTime,
-  parseRomeTime,
+  MONTH_PATTERN,
+  parseRomeMonth,
 } from '@corsia/domain';
 import { ChevronLeft, ChevronRight, ReceiptText } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -22,7 +23,6 @@ import { InvoicesHeader } from './InvoicesHeader';
 import { createMonthQuery } from './queries';
 import { useInvoiceColumns } from './useInvoiceColumns';
 
-const MONTH_PATTERN = 'YYYY-MM';
 const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
 
 export function IssuedInvoicesPage(): ReactElement {
@@ -31,7 +31,7 @@ export function IssuedInvoicesPage(): ReactElement {
   const columns = useInvoiceColumns();
   const currentMonth = formatRomeTime(useNow(), MONTH_PATTERN);
   const [month, setMonth] = useUrlState('month', monthSchema, currentMonth);
-  const monthStartMs = parseRomeTime(`${month}-01 00:00`);
+  const monthStartMs = parseRomeMonth(month);
   const list = useLiveList(createMonthQuery(monthStartMs));
   const title = t('invoices.issued.inMonth', { month: formatMonth(month) });
 

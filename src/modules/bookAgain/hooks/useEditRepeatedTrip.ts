@@ -1,4 +1,4 @@
-import type { Booking } from '@corsia/domain';
+import { type Booking, getTransferMode } from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { homeActions } from '@/store/home.slice';
@@ -6,10 +6,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { rentalSearchActions } from '@/store/rentalSearch.slice';
 import { transferFormActions } from '@/store/transferForm.slice';
 
-import {
-  buildRepeatedRentalSearch,
-  buildRepeatedTransferSearch,
-} from '../utils/repeatedTrip';
+import { buildRepeatedRentalSearch } from '../utils/repeatedTrip';
 
 /** Returns a function that opens the Home form, filled with the trip of `booking` from `startAt`. */
 export function useEditRepeatedTrip(
@@ -33,11 +30,7 @@ export function useEditRepeatedTrip(
     } else {
       dispatch(transferFormActions.repeatTrip(booking));
       dispatch(transferFormActions.updateDraft({ scheduledAt: startAt }));
-      dispatch(
-        homeActions.setSegment(
-          buildRepeatedTransferSearch(booking, startAt).mode,
-        ),
-      );
+      dispatch(homeActions.setSegment(getTransferMode(booking)));
     }
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   };

@@ -3,6 +3,7 @@ import {
   type Booking,
   countRomeCalendarDays,
   getScheduledAt,
+  getTransferMode,
   type RentalBooking,
   type RentalSearch,
   type TransferBooking,
@@ -66,11 +67,12 @@ export function buildRepeatedRentalSearch(
 
 /** The flight and the event belonged to the earlier date, so they are not repeated. */
 export function buildRepeatedTransferSearch(
-  { type, trip, vehicleClass }: TransferBooking,
+  booking: TransferBooking,
   startAt: number,
 ): TransferSearch {
+  const { trip, vehicleClass } = booking;
   return {
-    mode: type === 'minibus' ? 'minibus' : 'chauffeur',
+    mode: getTransferMode(booking),
     pickup: trip.pickup,
     dropOff: trip.dropOff,
     scheduledAt: startAt,
