@@ -31,7 +31,7 @@ export function useLiveQuery<Data>(
   const queryHash = hashKey(queryKey);
 
   const startListener = useEffectEvent(() => {
-    const timer = setTimeout(
+    const timeoutId = setTimeout(
       () =>
         setError(
           new ApiError(
@@ -43,17 +43,17 @@ export function useLiveQuery<Data>(
     );
     const unsubscribe = subscribe({
       onData: currentData => {
-        clearTimeout(timer);
+        clearTimeout(timeoutId);
         setError(null);
         queryClient.setQueryData<Data>(queryKey, currentData);
       },
       onError: listenerError => {
-        clearTimeout(timer);
+        clearTimeout(timeoutId);
         setError(listenerError);
       },
     });
     return () => {
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
       unsubscribe();
       setError(null);
     };

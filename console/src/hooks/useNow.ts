@@ -26,11 +26,11 @@ export function useNow(): number {
   });
 
   useEffect(() => {
-    const timer = setInterval(
+    const intervalId = setInterval(
       () => setLocalNowMs(Date.now()),
       TICK_INTERVAL_MS,
     );
-    return () => clearInterval(timer);
+    return () => clearInterval(intervalId);
   }, []);
 
   return localNowMs + offsetMs;

@@ -10,7 +10,7 @@ import {
   vehicleSchema,
 } from './schemas';
 
-const removal = defineOperation(
+const removalOperation = defineOperation(
   'agent',
   z.object({ id: documentIdSchema }),
 ).withResult<null>();
@@ -21,10 +21,10 @@ export const catalogueOperations = {
   saveVehicle: defineOperation('agent', vehicleSchema).withResult<null>(),
   saveExtra: defineOperation('agent', extraSchema).withResult<null>(),
   saveReward: defineOperation('agent', rewardSchema).withResult<null>(),
-  removeBranch: removal,
-  removeVehicle: removal,
-  removeExtra: removal,
-  removeReward: removal,
+  removeBranch: removalOperation,
+  removeVehicle: removalOperation,
+  removeExtra: removalOperation,
+  removeReward: removalOperation,
   setUnitCount: defineOperation(
     'agent',
     z.object({

@@ -52,6 +52,7 @@ export const VEHICLE_CLASS_SPECS: Record<VehicleClass, VehicleClassSpec> = {
 
 export const MAX_INSTANT_QUOTE_PASSENGERS =
   VEHICLE_CLASS_SPECS.minibus.maxPassengers;
+export const MAX_INSTANT_QUOTE_LUGGAGE = VEHICLE_CLASS_SPECS.minibus.maxLuggage;
 export const QUOTE_VALIDITY_MINUTES = 15;
 export const GROUP_QUOTE_VALIDITY_HOURS = 48;
 

@@ -120,8 +120,8 @@ function findMaxDetourTerrain(points: Coordinates[]): Terrain {
   return DETOUR_ZONES.filter(zone =>
     points.some(point => isInsideCircle(point, zone)),
   ).reduce<Terrain>(
-    (hardest, zone) =>
-      zone.detourFactor > hardest.detourFactor ? zone : hardest,
+    (maxTerrain, zone) =>
+      zone.detourFactor > maxTerrain.detourFactor ? zone : maxTerrain,
     PLAIN_TERRAIN,
   );
 }

@@ -30,7 +30,7 @@ function DataAgeBanner({ query }: StaleDataBannerProps): ReactElement {
   );
 }
 
-/** Gives the age of stored data while its listener is out of touch, and otherwise renders nothing. */
+/** Gives the age of stored data while `query.isStale`, and otherwise renders nothing. */
 export function StaleDataBanner({
   query,
 }: StaleDataBannerProps): ReactElement | null {

@@ -13,7 +13,7 @@ export function NativeMapMarker({
   marker: MapMarker;
 }): ReactElement {
   const markerRef = useRef<LibraryMarker>(null);
-  const isMotionReduced = useReduceMotion();
+  const shouldReduceMotion = useReduceMotion();
   const isDriver = marker.kind === 'driver';
   const { lat, lng } = marker.coordinates;
   // A driver's `coordinate` prop stays at its first value: a new one would skip the animation.
@@ -23,10 +23,10 @@ export function NativeMapMarker({
     if (isDriver) {
       markerRef.current?.animateMarkerToCoordinate(
         convertToLatLng({ lat, lng }),
-        isMotionReduced ? 0 : DRIVER_ANIMATION_MS,
+        shouldReduceMotion ? 0 : DRIVER_ANIMATION_MS,
       );
     }
-  }, [isDriver, isMotionReduced, lat, lng]);
+  }, [isDriver, shouldReduceMotion, lat, lng]);
 
   return (
     <Marker

@@ -28,7 +28,7 @@ function ThemedMapView({
   style,
 }: MapViewProps): ReactElement {
   const { scheme, colors } = useTheme();
-  const isMotionReduced = useReduceMotion();
+  const shouldReduceMotion = useReduceMotion();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const bounds = getViewportBounds(viewport);
@@ -41,12 +41,12 @@ function ThemedMapView({
           { latitude: south, longitude: west },
           { latitude: north, longitude: east },
         ],
-        { edgePadding: VIEWPORT_PADDING, animated: !isMotionReduced },
+        { edgePadding: VIEWPORT_PADDING, animated: !shouldReduceMotion },
       );
     }
   }, [
     isReady,
-    isMotionReduced,
+    shouldReduceMotion,
     viewportRevision,
     insets.top,
     insets.bottom,

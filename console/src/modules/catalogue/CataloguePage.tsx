@@ -59,7 +59,7 @@ export function CataloguePage<Name extends Section>({
     collection: section,
     order: [[sortField, 'asc']],
   });
-  const [editing, setEditing] = useState<{
+  const [editorTarget, setEditorTarget] = useState<{
     id: string;
     item?: Collections[Name];
   } | null>(null);
@@ -75,7 +75,7 @@ export function CataloguePage<Name extends Section>({
       <button
         type="button"
         className="row-link catalogue-name"
-        onClick={() => setEditing({ id: item.id, item })}
+        onClick={() => setEditorTarget({ id: item.id, item })}
       >
         {renderThumbnail?.(item)}
         {getName(item)}
@@ -102,7 +102,7 @@ export function CataloguePage<Name extends Section>({
           <Button
             variant="primary"
             icon={Plus}
-            onClick={() => setEditing({ id: crypto.randomUUID() })}
+            onClick={() => setEditorTarget({ id: crypto.randomUUID() })}
           >
             {addLabel}
           </Button>
@@ -130,14 +130,14 @@ export function CataloguePage<Name extends Section>({
           </ListContent>
         </div>
       </PageBody>
-      {editing && (
+      {editorTarget && (
         <Editor
-          {...editing}
-          title={editing.item ? getName(editing.item) : addLabel}
-          description={editing.item && t('catalogue.editNote')}
+          {...editorTarget}
+          title={editorTarget.item ? getName(editorTarget.item) : addLabel}
+          description={editorTarget.item && t('catalogue.editNote')}
           submitLabel={t('common.save')}
           successMessage={t('catalogue.saved')}
-          onClose={() => setEditing(null)}
+          onClose={() => setEditorTarget(null)}
         />
       )}
       {itemToRemove && (

@@ -20,7 +20,7 @@ export const BookingListItem = memo(function BookingListItem({
   const navigation = useNavigation();
   const { formatAmount, formatRelativeDateTime } = useFormatters();
   const { title, subtitle, artwork } = useBookingDescription(booking);
-  const isCalledOff =
+  const isCancelledOrNoShow =
     booking.status === 'cancelled' || booking.status === 'no_show';
 
   return (
@@ -40,7 +40,7 @@ export const BookingListItem = memo(function BookingListItem({
           </View>
           <VehicleImage
             {...artwork}
-            style={[styles.image, isCalledOff && styles.fadedImage]}
+            style={[styles.image, isCancelledOrNoShow && styles.fadedImage]}
           />
         </View>
         <Text variant="bodyMedium">{title}</Text>
@@ -55,7 +55,7 @@ export const BookingListItem = memo(function BookingListItem({
         </Text>
         <Text variant="bodyStrong" tabular>
           {formatAmount(
-            isCalledOff ? booking.feeCents : getPayableCents(booking),
+            isCancelledOrNoShow ? booking.feeCents : getPayableCents(booking),
           )}
         </Text>
       </View>

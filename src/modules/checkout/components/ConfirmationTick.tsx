@@ -14,16 +14,16 @@ const DISC_SIZE = 72;
 
 export function ConfirmationTick(): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReduceMotion();
+  const shouldReduceMotion = useReduceMotion();
   const [scale] = useState(() => new Animated.Value(0.6));
 
   useEffect(() => {
     Animated.timing(scale, {
       toValue: 1,
-      duration: isMotionReduced ? 0 : MOTION_DURATION_MS,
+      duration: shouldReduceMotion ? 0 : MOTION_DURATION_MS,
       useNativeDriver: true,
     }).start();
-  }, [isMotionReduced, scale]);
+  }, [shouldReduceMotion, scale]);
 
   return (
     <Animated.View style={[styles.halo, { transform: [{ scale }] }]}>

@@ -19,7 +19,9 @@ export function usePaymentChoice(
   savedCards: readonly SavedCard[],
 ): PaymentSelection {
   const nowMs = useServerClock().getNowMs();
-  const [chosen, setChosen] = useState<PaymentChoice | null>(null);
+  const [selectedChoice, setSelectedChoice] = useState<PaymentChoice | null>(
+    null,
+  );
   const defaultCard = findChargeableCard(savedCards, nowMs);
   const defaultChoice: PaymentChoice = defaultCard
     ? { kind: 'saved_card', savedCardId: defaultCard.id }
@@ -27,7 +29,7 @@ export function usePaymentChoice(
 
   return {
     cards: savedCards.filter(card => !isCardExpired(card, nowMs)),
-    choice: chosen ?? defaultChoice,
-    onChange: setChosen,
+    choice: selectedChoice ?? defaultChoice,
+    onChange: setSelectedChoice,
   };
 }

@@ -1,6 +1,7 @@
 import {
   MAX_GROUP_LUGGAGE,
   MAX_GROUP_PASSENGERS,
+  MAX_INSTANT_QUOTE_LUGGAGE,
   MAX_INSTANT_QUOTE_PASSENGERS,
   type TransferMode,
 } from '@corsia/domain';
@@ -101,7 +102,7 @@ export function TransferForm({ mode }: { mode: TransferMode }): ReactElement {
           label={t('form.luggage')}
           value={values.luggage}
           min={0}
-          max={isMinibus ? MAX_GROUP_LUGGAGE : MAX_INSTANT_QUOTE_PASSENGERS}
+          max={isMinibus ? MAX_GROUP_LUGGAGE : MAX_INSTANT_QUOTE_LUGGAGE}
           onChange={luggage => updateDraft({ luggage })}
         />
       </FormColumns>

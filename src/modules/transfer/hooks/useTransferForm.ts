@@ -1,7 +1,7 @@
 import {
   isAirportArrival,
   listFittingClasses,
-  MAX_INSTANT_QUOTE_PASSENGERS,
+  MAX_INSTANT_QUOTE_LUGGAGE,
   type TransferMode,
   type TransferSearch,
   transferSearchSchema,
@@ -59,9 +59,7 @@ function selectValues(
     dropOff,
     scheduledAt: schedule.scheduledAt,
     passengers,
-    luggage: isMinibus
-      ? luggage
-      : Math.min(luggage, MAX_INSTANT_QUOTE_PASSENGERS),
+    luggage: isMinibus ? luggage : Math.min(luggage, MAX_INSTANT_QUOTE_LUGGAGE),
     preferredClass: isMinibus ? 'minibus' : (preferredClass ?? null),
     isAirportTransfer,
     flightNumber: schedule.flightNumber,

@@ -14,7 +14,7 @@ export interface ActionDialogProps extends DialogHostProps {
   booking: Booking;
 }
 
-export function getTarget({ id, revision }: Booking): BookingTarget {
+export function getBookingTarget({ id, revision }: Booking): BookingTarget {
   return { bookingId: id, expectedRevision: revision };
 }
 

@@ -14,7 +14,7 @@ import { useLiveDocument } from '../../../hooks/useLiveDocument';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 
 const DEPOSIT_METHODS: Handover['depositMethod'][] = ['saved_card', 'desk'];
@@ -43,7 +43,7 @@ export function HandoverDialog(props: ActionDialogProps): ReactNode {
       }
       initialValues={INITIAL_VALUES}
       buildInput={values => ({
-        ...getTarget(booking),
+        ...getBookingTarget(booking),
         ...values,
         odometerKm: parseInteger(values.odometerKm),
       })}

@@ -23,7 +23,7 @@ import { useChargeLabels } from '../useChargeLabels';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 import {
   ChargeFields,
@@ -142,7 +142,7 @@ export function ReturnDialog(props: ActionDialogProps): ReactNode {
       operation="returnRental"
       initialValues={INITIAL_VALUES}
       buildInput={values => ({
-        ...getTarget(booking),
+        ...getBookingTarget(booking),
         odometerKm: parseInteger(values.odometerKm),
         charges: values.charges.map(parseCharge),
       })}

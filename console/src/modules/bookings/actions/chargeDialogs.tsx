@@ -8,7 +8,7 @@ import { useChargeLabels } from '../useChargeLabels';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 import { ChargeFields, EMPTY_CHARGE, parseCharge } from './ChargeFields';
 
@@ -25,7 +25,7 @@ export function LaterChargeDialog(props: ActionDialogProps): ReactElement {
       operation="addLaterCharge"
       initialValues={{ charge: EMPTY_CHARGE }}
       buildInput={({ charge }) => ({
-        ...getTarget(props.booking),
+        ...getBookingTarget(props.booking),
         charge: parseCharge(charge),
       })}
     >
@@ -52,7 +52,7 @@ export function OwedAmountDialog(props: ActionDialogProps): ReactElement {
       {...props}
       operation="settleOwedAmount"
       initialValues={INITIAL_SETTLEMENT}
-      buildInput={values => ({ ...getTarget(booking), ...values })}
+      buildInput={values => ({ ...getBookingTarget(booking), ...values })}
     >
       {({ resolution }) => (
         <>

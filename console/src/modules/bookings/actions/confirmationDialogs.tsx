@@ -12,7 +12,7 @@ import { type AmountLine, AmountList } from '../../../components/AmountList';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 
 interface ConfirmationDialogProps extends ActionDialogProps {
@@ -33,7 +33,7 @@ function ConfirmationDialog({
     <ActionDialog
       {...props}
       initialValues={{}}
-      buildInput={() => getTarget(props.booking)}
+      buildInput={() => getBookingTarget(props.booking)}
     >
       {() => lines.length > 0 && <AmountList lines={lines} />}
     </ActionDialog>

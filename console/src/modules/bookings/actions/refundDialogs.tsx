@@ -10,7 +10,7 @@ import { useChargeLabels } from '../useChargeLabels';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 
 export function RefundDialog(props: ActionDialogProps): ReactElement {
@@ -43,7 +43,7 @@ export function RefundDialog(props: ActionDialogProps): ReactElement {
       operation="refundCharge"
       initialValues={{ settlementId: charges[0]?.id ?? '', amountCents: '' }}
       buildInput={({ settlementId, amountCents }) => ({
-        ...getTarget(booking),
+        ...getBookingTarget(booking),
         settlementId,
         amountCents: parseAmountCents(amountCents),
       })}
@@ -82,7 +82,7 @@ export function ManualRefundDialog(props: ActionDialogProps): ReactElement {
       {...props}
       operation="recordManualRefund"
       initialValues={{ refundId: options[0]?.value ?? '' }}
-      buildInput={values => ({ ...getTarget(props.booking), ...values })}
+      buildInput={values => ({ ...getBookingTarget(props.booking), ...values })}
     >
       {() => (
         <SelectField

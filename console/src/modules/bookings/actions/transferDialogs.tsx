@@ -11,7 +11,7 @@ import { FieldGrid, TextField } from '../../../forms/fields';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 
 export function DriverDialog(props: ActionDialogProps): ReactElement {
@@ -32,7 +32,7 @@ export function DriverDialog(props: ActionDialogProps): ReactElement {
           : undefined
       }
       initialValues={{ driverFirstName: '', plate: '' }}
-      buildInput={values => ({ ...getTarget(booking), ...values })}
+      buildInput={values => ({ ...getBookingTarget(booking), ...values })}
     >
       {() => (
         <FieldGrid>
@@ -70,7 +70,7 @@ export function RideStepDialog(props: ActionDialogProps): ReactNode {
       operation="advanceRide"
       label={t(`bookings.actions.advanceRide.steps.${status}`)}
       initialValues={{}}
-      buildInput={() => ({ ...getTarget(booking), status })}
+      buildInput={() => ({ ...getBookingTarget(booking), status })}
     >
       {() =>
         status === 'completed' && (
