@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@corsia/domain';
 import {
   act,
   fireEvent,
@@ -89,4 +90,30 @@ test('asks before a sign-out that would lose a queued message', async () => {
       "1 chat message hasn't been sent yet. Signing out deletes it.",
     ),
   ).toBeOnTheScreen();
+});
+
+test('gives the age of the stored profile while offline', async () => {
+  const { clock, device } = await renderApp({
+    tab: 'Profile',
+    user: buildUser(),
+  });
+
+  clock.advanceBy(12 * MINUTE_MS);
+  await act(async () => device.network.setOnline(false));
+
+  expect(
+    await screen.findByText("You're offline · updated 12 min ago"),
+  ).toBeOnTheScreen();
+});
+
+test('Retry clears the stale-data banner after a listener failure', async () => {
+  const { services } = await renderApp({ tab: 'Profile', user: buildUser() });
+  await act(async () =>
+    services.failSubscription('subscribeToUser', new Error('unavailable')),
+  );
+  await screen.findByText(/We can't reach Corsia · updated/);
+
+  await pressControl('button', 'Retry');
+
+  expect(screen.queryByText(/We can't reach Corsia · updated/)).toBeNull();
 });
