@@ -4,6 +4,7 @@ import {
   KeyboardAvoidingView,
   StatusBar,
   View,
+  type RefreshControlProps,
   type StatusBarStyle,
 } from 'react-native';
 
@@ -28,6 +29,8 @@ interface ScreenProps {
   /** The content of the fixed bottom bar. */
   footer?: ReactNode;
   scrollable?: boolean;
+  /** From `useRefreshControl`. Requires `scrollable`. */
+  refreshControl?: ReactElement<RefreshControlProps>;
   /** Applies the gutter, the gap between children and the bottom inset. */
   padded?: boolean;
   statusBarStyle?: StatusBarStyle;
@@ -42,6 +45,7 @@ export function Screen({
   hero,
   footer,
   scrollable = true,
+  refreshControl,
   padded = true,
   statusBarStyle,
   children,
@@ -88,7 +92,9 @@ export function Screen({
       )}
       {header}
       {scrollable ? (
-        <ScreenScrollView hero={hero}>{content}</ScreenScrollView>
+        <ScreenScrollView hero={hero} refreshControl={refreshControl}>
+          {content}
+        </ScreenScrollView>
       ) : (
         content
       )}

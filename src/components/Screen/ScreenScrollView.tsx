@@ -1,5 +1,9 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, type ScrollView } from 'react-native';
+import {
+  Animated,
+  type RefreshControlProps,
+  type ScrollView,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollViewContext } from '../TextField/useScrollAboveKeyboard';
@@ -9,12 +13,14 @@ const BACKDROP_FADE_DISTANCE = 16;
 
 interface ScreenScrollViewProps {
   hero: ReactNode;
+  refreshControl: ReactElement<RefreshControlProps> | undefined;
   children: ReactNode;
 }
 
 /** With a `hero`, fades in a backdrop that keeps the light status bar legible over scrolled content. */
 export function ScreenScrollView({
   hero,
+  refreshControl,
   children,
 }: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
@@ -33,6 +39,7 @@ export function ScreenScrollView({
         ref={scrollViewRef}
         contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={Animated.event(
           [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],

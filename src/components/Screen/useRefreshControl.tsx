@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@/theme';
 
-/** Returns a list's `refreshControl`, which spins until the result of `onRefresh` settles. */
+/** Returns the `refreshControl` of a list or a `Screen`, which spins until the result of `onRefresh` settles. */
 export function useRefreshControl(
   onRefresh: () => unknown,
 ): ReactElement<RefreshControlProps> {

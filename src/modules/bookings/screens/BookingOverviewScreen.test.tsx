@@ -1,5 +1,6 @@
 import { ApiError, HOUR_MS } from '@corsia/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { renderApp } from '../../../../test/app/renderApp';
 import {
@@ -86,4 +87,18 @@ test('says so when the booking does not exist', async () => {
   await renderBooking(null);
 
   expect(await screen.findByText('Booking not found')).toBeOnTheScreen();
+});
+
+test('pull to refresh restarts a failed listener', async () => {
+  const { services } = await renderBooking(buildRentalBooking());
+  await act(async () =>
+    services.failSubscription('subscribeToBooking', new Error('unavailable')),
+  );
+  await screen.findByText(/We can't reach Corsia · updated/);
+
+  await act(async () =>
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'),
+  );
+
+  expect(screen.queryByText(/We can't reach Corsia · updated/)).toBeNull();
 });

@@ -3,7 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Screen, StaleDataBanner } from '@/components';
+import {
+  Button,
+  IconButton,
+  Screen,
+  StaleDataBanner,
+  useRefreshControl,
+} from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { BookAgainButton } from '@/modules/bookAgain/components/BookAgainButton';
@@ -54,6 +60,7 @@ export function BookingOverviewScreen({
   const { t } = useTranslation('bookings');
   const query = useBooking(route.params.bookingId);
   const loadedBooking = query.data;
+  const refreshControl = useRefreshControl(query.refetch);
 
   function openChat({ id, reference }: Booking): void {
     navigation.popTo('Tabs', {
@@ -81,6 +88,7 @@ export function BookingOverviewScreen({
         )
       }
       footer={loadedBooking && renderFooter(loadedBooking)}
+      refreshControl={refreshControl}
     >
       <BookingContent query={query}>
         {booking => (
