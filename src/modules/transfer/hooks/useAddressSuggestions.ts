@@ -33,10 +33,8 @@ export function useAddressSuggestions(searchText: string): AddressSuggestions {
     () => createPlaceSearch(listBundledPlaces(branches ?? [])),
     [branches],
   );
-  const query = useDebouncedValue(searchText, DEBOUNCE_MS).slice(
-    0,
-    MAX_ADDRESS_LENGTH,
-  );
+  const currentQuery = searchText.slice(0, MAX_ADDRESS_LENGTH);
+  const query = useDebouncedValue(currentQuery, DEBOUNCE_MS);
   const { data, error, refetch, isPlaceholderData } = useQuery({
     queryKey: ['addressSuggestions', query],
     queryFn: () => api.callOperation('searchAddresses', { query }),
@@ -55,7 +53,7 @@ export function useAddressSuggestions(searchText: string): AddressSuggestions {
     match => !bundledLabels.has(match.address.label),
   );
   // Earlier matches stay while the next ones load, but an earlier "no match" says nothing about this text.
-  const isOutdated = isPlaceholderData || query !== searchText;
+  const isOutdated = isPlaceholderData || query !== currentQuery;
   const isUsable = !isOutdated || (isOnline && Boolean(data?.length));
 
   return {

@@ -114,3 +114,11 @@ test('offers Retry, not "No place found", when the server fails', async () => {
   ).toBeOnTheScreen();
   expect(screen.queryByText('No place found')).toBeNull();
 });
+
+test('reports no match for a text beyond the address limit', async () => {
+  await renderSearch({ operations: { searchAddresses: () => [] } });
+
+  typeQuery('x'.repeat(201));
+
+  expect(await screen.findByText('No place found')).toBeOnTheScreen();
+});
