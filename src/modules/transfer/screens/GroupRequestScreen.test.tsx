@@ -71,3 +71,14 @@ test('names the limit of a note that is too long', async () => {
 
   expect(screen.getByText('Use 500 characters or fewer.')).toBeOnTheScreen();
 });
+
+test('asks for the name and phone when the profile lacks them', async () => {
+  await renderApp({
+    route,
+    user: buildUser({ firstName: '', lastName: '', phone: '' }),
+  });
+
+  pressSend();
+
+  expect(await screen.findByLabelText('First name')).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import {
   GROUP_QUOTE_VALIDITY_HOURS,
   type GroupRequestReason,
   isAirportArrival,
+  isProfileComplete,
   MAX_INSTANT_QUOTE_PASSENGERS,
   transferOperations,
 } from '@corsia/domain';
@@ -24,6 +25,7 @@ import {
   Text,
   TextField,
 } from '@/components';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -56,6 +58,7 @@ export function GroupRequestScreen({
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isSignedIn = useUserId() !== null;
+  const user = useCurrentUser().data;
   const partySummary = usePartySummary(search);
   const note = useAppSelector(selectTransferDraft).groupRequestNote;
   const [requestId] = useRequestId();
@@ -71,10 +74,10 @@ export function GroupRequestScreen({
   }
 
   function sendRequest(): void {
-    if (isSignedIn) {
-      submission.mutate(input, { onSuccess: () => setNote('') });
-    } else {
+    if (!isSignedIn || (user && !isProfileComplete(user))) {
       navigation.navigate('SignIn');
+    } else {
+      submission.mutate(input, { onSuccess: () => setNote('') });
     }
   }
 
