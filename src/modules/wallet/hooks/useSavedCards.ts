@@ -19,7 +19,8 @@ export function useSavedCards(): LiveQuery<SavedCard[]> {
       [...query.data].sort(
         (first, second) =>
           Number(second.isDefault) - Number(first.isDefault) ||
-          second.expYear - first.expYear,
+          second.expYear - first.expYear ||
+          second.expMonth - first.expMonth,
       ),
     [query.data],
   );

@@ -46,6 +46,18 @@ test('lists the default card first and marks the expired one', async () => {
   ]);
 });
 
+test('orders cards of one expiry year by their month', async () => {
+  const marchCard = { ...mastercard, expMonth: 3 };
+  const novemberCard = { ...mastercard, id: 'card-3', expMonth: 11 };
+  await renderCards([marchCard, novemberCard]);
+
+  const rows = await screen.findAllByRole('button', { name: /••••/ });
+  expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+    'Mastercard •••• 4444, Valid until 11/29',
+    'Mastercard •••• 4444, Valid until 03/29',
+  ]);
+});
+
 test('makes a card the default', async () => {
   const setDefaultCard = jest.fn();
   await renderCards([visa, mastercard], { setDefaultCard });
