@@ -8,6 +8,10 @@ interface CodeEntry {
   code: string;
 }
 
+interface CodeExchange extends CodeEntry {
+  customToken: string;
+}
+
 export type CodeVerification = UseMutationResult<void, Error, CodeEntry>;
 
 /** Exchanges a code for a custom token and signs in with it. A code works once, so a retry reuses its token. */
@@ -16,13 +20,16 @@ export function useCodeVerification(
   onVerified?: () => void,
 ): CodeVerification {
   const { auth } = useServices();
-  const [receivedToken, setReceivedToken] = useState<string | null>(null);
+  const [lastExchange, setLastExchange] = useState<CodeExchange | null>(null);
 
   return useMutation({
     mutationFn: async (entry: CodeEntry) => {
-      const customToken =
-        receivedToken ?? (await exchangeCode(entry)).customToken;
-      setReceivedToken(customToken);
+      const isRetry =
+        lastExchange?.email === entry.email && lastExchange.code === entry.code;
+      const { customToken } = isRetry
+        ? lastExchange
+        : await exchangeCode(entry);
+      setLastExchange({ ...entry, customToken });
       await auth.signInWithToken(customToken);
     },
     onSuccess: () => onVerified?.(),
