@@ -3,9 +3,9 @@ import {
   type OperationResult,
   type ParsedInput,
 } from '@corsia/domain';
-import { logger } from 'firebase-functions/logger';
 
 import type { CustomerContext } from '../core/context';
+import { logMailFailure } from '../notifications/logMailFailure';
 import { composeEmailChangedNotice } from './accountEmails';
 import { consumeEmailCode } from './emailCodes';
 import { claimEmailAddress } from './logins';
@@ -32,8 +32,8 @@ export async function confirmEmailChange(
 
   await mailer
     .sendEmail(composeEmailChangedNotice(settings.seller, user, email))
-    .catch(() => {
-      logger.warn('email change notice was not sent', { userId: user.id });
+    .catch((error: unknown) => {
+      logMailFailure(error, { purpose: 'email_changed', userId: user.id });
     });
   return { customToken: await auth.createCustomToken(user.id) };
 }

@@ -15,6 +15,7 @@ import type { ServerContext } from '../core/context';
 import { deleteDocuments } from '../core/database';
 import { consumeHourlyLimit, type HourlyLimit } from '../core/rateLimit';
 import { computeKeyedHash, isSameSecret } from '../core/signing';
+import { logMailFailure } from '../notifications/logMailFailure';
 import { composeCodeEmail } from './accountEmails';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -124,7 +125,8 @@ export async function sendEmailCode(
         language,
       }),
     );
-  } catch {
+  } catch (error) {
+    logMailFailure(error, { purpose: subject.purpose });
     await reference.delete();
     throw new ApiError(
       'code_not_sent',

@@ -1,9 +1,9 @@
 import { type ChatCard, describeChatCard, type User } from '@corsia/domain';
-import { logger } from 'firebase-functions/logger';
 
 import { postAgentMessage } from '../chat/postAgentMessage';
 import type { ServerContext } from '../core/context';
 import { composeEmail, type EmailContent } from './composeEmail';
+import { logMailFailure } from './logMailFailure';
 
 export interface Notification {
   /** Identifies the event, such as `<bookingId>-confirmed`. A repeated id notifies nobody. */
@@ -67,10 +67,6 @@ export async function notifyCustomer(
       composeEmail(settings.seller, buildEmailContent(user, card)),
     );
   } catch (error) {
-    // An SMTP error's message can quote the recipient's address, so only its code is logged.
-    logger.error('notification email failed', {
-      notificationId: id,
-      errorCode: (error as { code?: string }).code,
-    });
+    logMailFailure(error, { purpose: 'notification', notificationId: id });
   }
 }

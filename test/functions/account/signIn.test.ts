@@ -1,6 +1,7 @@
 import crypto from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@corsia/domain';
+import { logger } from 'firebase-functions';
 
 import { NOW_MS } from '../../factories/time';
 import { setUpTestBackend } from '../support/testBackend';
@@ -137,21 +138,36 @@ describe('requesting a code', () => {
       details: { limit: 100 },
     });
   });
+});
 
-  test('reports a mail failure', async () => {
+describe('requesting a code that the mail server refuses', () => {
+  beforeEach(() => {
+    jest.spyOn(logger, 'error').mockReturnValue();
     backend.context.mailer.sendEmail.mockRejectedValueOnce(
-      new Error('connection refused'),
+      Object.assign(new Error(`550 ${EMAIL} is unknown`), {
+        code: 'EENVELOPE',
+        responseCode: 550,
+      }),
     );
+  });
 
+  test('reports the failure', async () => {
     await expect(requestCode()).rejects.toMatchObject({
       code: 'code_not_sent',
     });
   });
 
-  test('allows an immediate retry after a mail failure', async () => {
-    backend.context.mailer.sendEmail.mockRejectedValueOnce(
-      new Error('connection refused'),
-    );
+  test('logs the cause without the address or the code', async () => {
+    await requestCode().catch(() => undefined);
+
+    expect(logger.error).toHaveBeenCalledWith('email was not sent', {
+      purpose: 'sign_in',
+      errorCode: 'EENVELOPE',
+      responseCode: 550,
+    });
+  });
+
+  test('allows an immediate retry', async () => {
     await requestCode().catch(() => undefined);
 
     await requestCode();
