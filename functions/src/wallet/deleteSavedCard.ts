@@ -1,4 +1,9 @@
-import { ApiError, findRentalNeedingCard, isSameCard } from '@corsia/domain';
+import {
+  ApiError,
+  findRentalNeedingCard,
+  isSameCard,
+  type ParsedInput,
+} from '@corsia/domain';
 
 import type { CustomerContext } from '../core/context';
 import { listDocuments } from '../core/database';
@@ -9,7 +14,7 @@ import { syncSavedCards } from './syncSavedCards';
 /** Succeeds when the customer has no such card, so that a retry after a lost reply is not an error. */
 export async function deleteSavedCard(
   context: CustomerContext,
-  { savedCardId }: { savedCardId: string },
+  { savedCardId }: ParsedInput<'deleteSavedCard'>,
 ): Promise<null> {
   const { database, paymentProvider, user } = context;
   const [cards, activeBookings] = await Promise.all([

@@ -1,4 +1,4 @@
-import type { User } from '@corsia/domain';
+import { formatFullName, type User } from '@corsia/domain';
 
 import type { ServerContext } from '../core/context';
 import { requireData } from '../core/database';
@@ -17,7 +17,7 @@ export async function ensureProviderCustomer(
 
   const createdId = await paymentProvider.createCustomer({
     email: user.email,
-    fullName: `${user.firstName} ${user.lastName}`.trim(),
+    fullName: formatFullName(user),
   });
   const reference = database.getReference('users', user.id);
   const storedId = await database.runTransaction(async transaction => {

@@ -1,10 +1,12 @@
+import type { ParsedInput } from '@corsia/domain';
+
 import type { CustomerContext } from '../core/context';
 import { requireOwnedData } from '../core/database';
 import { listSavedCards } from './listSavedCards';
 
 export async function setDefaultCard(
   { database, user }: CustomerContext,
-  { savedCardId }: { savedCardId: string },
+  { savedCardId }: ParsedInput<'setDefaultCard'>,
 ): Promise<null> {
   await database.runTransaction(async transaction => {
     requireOwnedData(

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import {
   ApiError,
-  type Language,
   MAX_SAVED_CARD_COUNT,
   MINUTE_MS,
+  type OperationResult,
+  type ParsedInput,
 } from '@corsia/domain';
 
 import type { CustomerContext } from '../core/context';
@@ -24,8 +25,8 @@ const SETUP_LIMIT: HourlyLimit = {
 
 export async function startCardSetup(
   context: CustomerContext,
-  { language }: { language: Language },
-): Promise<{ paymentPageUrl: string }> {
+  { language }: ParsedInput<'startCardSetup'>,
+): Promise<OperationResult<'startCardSetup'>> {
   const { database, paymentProvider, settings, user } = context;
   const cards = await listSavedCards(database, user.id);
   if (cards.length >= MAX_SAVED_CARD_COUNT) {

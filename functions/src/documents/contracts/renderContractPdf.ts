@@ -1,6 +1,7 @@
 import {
   type Booking,
   formatAmount,
+  formatFullName,
   getPayableCents,
   type Seller,
 } from '@corsia/domain';
@@ -106,11 +107,10 @@ export function renderContractPdf(
         seller.companyName,
         listSellerDetails(seller, language),
       ),
-      createPartyRuns(
-        copy.customer,
-        `${customer.firstName} ${customer.lastName}`,
-        [customer.email, customer.phone],
-      ),
+      createPartyRuns(copy.customer, formatFullName(customer), [
+        customer.email,
+        customer.phone,
+      ]),
     ]);
     drawTrip(pdf, booking);
     drawPrice(pdf, booking);

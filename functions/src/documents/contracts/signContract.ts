@@ -1,4 +1,9 @@
-import { ApiError, type Contract, getContractStatus } from '@corsia/domain';
+import {
+  ApiError,
+  type Contract,
+  getContractStatus,
+  type ParsedInput,
+} from '@corsia/domain';
 
 import type { CustomerContext } from '../../core/context';
 import { requireData, requireOwnedData } from '../../core/database';
@@ -6,7 +11,7 @@ import { requireData, requireOwnedData } from '../../core/database';
 /** Repeating it returns the first signature. */
 export function signContract(
   { clock, database, user }: CustomerContext,
-  { bookingId, expectedSha256 }: { bookingId: string; expectedSha256: string },
+  { bookingId, expectedSha256 }: ParsedInput<'signContract'>,
 ): Promise<Contract> {
   const reference = database.getReference('contracts', bookingId);
 

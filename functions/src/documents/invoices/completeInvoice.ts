@@ -1,4 +1,4 @@
-import { ApiError, type Invoice, type InvoiceDetails } from '@corsia/domain';
+import { ApiError, type Invoice, type ParsedInput } from '@corsia/domain';
 
 import type { AgentContext } from '../../core/context';
 import { requireData } from '../../core/database';
@@ -7,7 +7,7 @@ import { requeueInvoices } from './requeueInvoices';
 
 export async function completeInvoice(
   context: AgentContext,
-  { invoiceId, details }: { invoiceId: string; details: InvoiceDetails },
+  { invoiceId, details }: ParsedInput<'completeInvoice'>,
 ): Promise<Invoice> {
   const { database } = context;
   const reference = database.getReference('invoices', invoiceId);

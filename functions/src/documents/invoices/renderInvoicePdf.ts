@@ -1,5 +1,6 @@
 import {
   formatAmount,
+  formatFullName,
   getCountryName,
   getInvoiceTitle,
   getVatNumberPrefix,
@@ -29,8 +30,7 @@ import type { NumberedInvoice } from './numberedInvoice';
 
 function createBuyerRuns({ buyer, customer, language }: Invoice): TextRun[] {
   const copy = INVOICE_COPY[language];
-  const name =
-    buyer?.companyName ?? `${customer.firstName} ${customer.lastName}`;
+  const name = buyer?.companyName ?? formatFullName(customer);
   if (!buyer) {
     return createPartyRuns(copy.buyer, name, [customer.email]);
   }

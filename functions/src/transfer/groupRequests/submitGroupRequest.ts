@@ -7,6 +7,8 @@ import {
 } from '@corsia/domain';
 
 import type { CustomerContext } from '../../core/context';
+import { createIfAbsent } from '../../core/createIfAbsent';
+import { requireData } from '../../core/database';
 import { consumeHourlyLimit, type HourlyLimit } from '../../core/rateLimit';
 import { resolveSearch } from '../addresses/resolveSearch';
 
@@ -49,12 +51,6 @@ export async function submitGroupRequest(
     createdAt: nowMs,
   };
   const reference = database.getReference('groupRequests', request.id);
-  return database.runTransaction(async transaction => {
-    const existingRequest = (await transaction.get(reference)).data();
-    if (existingRequest) {
-      return existingRequest;
-    }
-    transaction.create(reference, request);
-    return request;
-  });
+  await createIfAbsent(reference, request);
+  return requireData(await reference.get());
 }
