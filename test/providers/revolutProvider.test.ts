@@ -1,13 +1,10 @@
-import { createHmac, generateKeyPairSync, verify } from 'node:crypto';
+import { generateKeyPairSync, verify } from 'node:crypto';
 
-import { DAY_MS, MINUTE_MS } from '@corsia/domain';
+import { DAY_MS } from '@corsia/domain';
 
 import { createRevolutProvider } from '../../functions/src/providers/revolut/createRevolutProvider';
 import { NOW_MS } from '../factories/time';
-import {
-  createRevolutHarness,
-  WEBHOOK_SECRET,
-} from './support/paymentHarnesses';
+import { createRevolutHarness } from './support/paymentHarnesses';
 
 let harness;
 let provider;
@@ -203,135 +200,5 @@ describe('responses', () => {
     });
 
     expect(await provider.listSavedCards(harness.customerId)).toEqual([]);
-  });
-});
-
-describe('webhook', () => {
-  const signBody = (timestamp, body, secret) =>
-    `v1=${createHmac('sha256', secret).update(`v1.${timestamp}.${body}`).digest('hex')}`;
-
-  function createWebhook({
-    event = {},
-    timestamp = NOW_MS,
-    secrets = [WEBHOOK_SECRET],
-  } = {}) {
-    const rawBody = JSON.stringify({ event: 'ORDER_AUTHORISED', ...event });
-    const headers = {
-      'Revolut-Request-Timestamp': String(timestamp),
-      'Revolut-Signature': secrets
-        .map(secret => signBody(timestamp, rawBody, secret))
-        .join(','),
-    };
-    return { rawBody, getHeader: name => headers[name] };
-  }
-
-  test.each([
-    ['a current signature', {}, true],
-    [
-      'one valid signature of two',
-      { secrets: ['old-secret', WEBHOOK_SECRET] },
-      true,
-    ],
-    [
-      'a timestamp of 5 minutes ago',
-      { timestamp: NOW_MS - 5 * MINUTE_MS },
-      true,
-    ],
-    [
-      'a timestamp of 6 minutes ago',
-      { timestamp: NOW_MS - 6 * MINUTE_MS },
-      false,
-    ],
-    ['another secret', { secrets: ['other-secret'] }, false],
-    ['no signature', { secrets: [] }, false],
-  ])(
-    'checks the authenticity of a delivery with %s',
-    (_case, options, isAuthentic) => {
-      expect(provider.isWebhookAuthentic(createWebhook(options))).toBe(
-        isAuthentic,
-      );
-    },
-  );
-
-  test('refuses a body that was changed after signing', () => {
-    expect(
-      provider.isWebhookAuthentic({ ...createWebhook(), rawBody: '{}' }),
-    ).toBe(false);
-  });
-
-  test('finds the booking of a refund through the refunded order', async () => {
-    const { id } = await harness.captureIntent();
-    const refund = await provider.refundPayment(id, {
-      reference: 'refund-1',
-      amountCents: 100,
-    });
-
-    const subject = await provider.findWebhookSubject(
-      createWebhook({ event: { order_id: refund.id } }),
-    );
-
-    expect(subject).toEqual({ userId: 'customer-1', bookingId: 'booking-1' });
-  });
-
-  test('ignores an event without an order', async () => {
-    expect(
-      await provider.findWebhookSubject(
-        createWebhook({ event: { event: 'PAYOUT_COMPLETED' } }),
-      ),
-    ).toBeNull();
-  });
-});
-
-describe('payment form', () => {
-  function renderForm(intentId, overrides) {
-    return provider.renderPaymentForm({
-      intentId,
-      method: 'card',
-      shouldSaveCard: false,
-      language: 'en',
-      theme: 'light',
-      pageUrl: 'https://corsia.test/paymentPage?session=a',
-      ...overrides,
-    });
-  }
-
-  test.each([
-    ['card', 'createCardField('],
-    ['apple_pay', 'paymentRequest('],
-    ['revolut_pay', 'revolutPay.mount('],
-  ])('mounts the widget for %s', async (method, expectedCall) => {
-    const { id } = await harness.createIntent();
-
-    expect(await renderForm(id, { method })).toContain(expectedCall);
-  });
-
-  test('saves a card for merchant-initiated deposits', async () => {
-    const { id } = await harness.createIntent();
-
-    expect(await renderForm(id, { shouldSaveCard: true })).toContain(
-      '&quot;savePaymentMethodFor&quot;:&quot;merchant&quot;',
-    );
-  });
-
-  test('frames the challenge of a saved card', async () => {
-    const { id } = await harness.payIntent({ cardName: 'challenged' });
-
-    expect(await renderForm(id)).toContain(
-      'src="https://bank.test/challenge?a=1&amp;b=2"',
-    );
-  });
-
-  test('runs the device check of a saved card in a hidden frame', async () => {
-    const { id } = await harness.payIntent({ cardName: 'fingerprinted' });
-
-    expect(await renderForm(id)).toContain(
-      'hidden srcdoc="&lt;form id=&quot;device-check&quot;&gt;&lt;/form&gt;"',
-    );
-  });
-
-  test('does not reveal the secret key', async () => {
-    const { id } = await harness.createIntent();
-
-    expect(await renderForm(id)).not.toContain(harness.options.secretKey);
   });
 });

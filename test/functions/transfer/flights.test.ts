@@ -1,32 +1,16 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, parseRomeTime } from '@corsia/domain';
+import { logger } from 'firebase-functions';
 
-import { buildTransferBooking } from '../../factories/booking';
 import { NOW_MS } from '../../factories/time';
 import {
   buildFlightStatus,
-  buildQuote,
-  buildTransferSearch,
   MALPENSA,
   MILAN_DUOMO,
 } from '../../factories/transfer';
 import { setUpTestBackend } from '../support/testBackend';
+import { LANDING_AT, recordStatus, saveFlightBooking } from './flightSteps';
 
 const backend = setUpTestBackend();
-const LANDING_AT = parseRomeTime('2027-01-11 23:50');
-
-function saveFlightBooking(overrides = {}, searchOverrides = {}) {
-  const search = buildTransferSearch({
-    isAirportTransfer: true,
-    flightNumber: 'AZ611',
-    scheduledAt: LANDING_AT,
-    ...searchOverrides,
-  });
-  const { trip, pickupAt } = buildQuote({ search });
-  return backend.saveDocument(
-    'bookings',
-    buildTransferBooking({ trip, pickupAt, ...overrides }),
-  );
-}
 
 function buildDelay(delayMinutes) {
   return buildFlightStatus({
@@ -42,16 +26,6 @@ function pollWithReport(report) {
 }
 
 const readBooking = (id = 'booking-1') => backend.readDocument('bookings', id);
-const recordStatus = input =>
-  backend.callAsAgent('recordFlightStatus', {
-    bookingId: 'booking-1',
-    ...input,
-  });
-const changeTime = (input, userId = 'customer-1') =>
-  backend.callAsCustomer(userId, 'changeTransferTime', {
-    bookingId: 'booking-1',
-    ...input,
-  });
 
 async function listFlightCards(change) {
   await backend.deliverBookingChanges();
@@ -65,8 +39,12 @@ async function listFlightCards(change) {
 beforeEach(() => backend.saveCustomer());
 
 describe('pollFlights', () => {
+  // Each provider failure logs an error.
+  beforeAll(() => jest.spyOn(logger, 'error').mockReturnValue());
+  afterAll(() => jest.restoreAllMocks());
+
   test('moves the pickup from 00:05 to 00:45, and keeps the price and the deadline', async () => {
-    await saveFlightBooking();
+    await saveFlightBooking(backend);
 
     await pollWithReport(buildDelay(40));
 
@@ -78,7 +56,7 @@ describe('pollFlights', () => {
   });
 
   test('still follows a flight after its delay has crossed midnight', async () => {
-    await saveFlightBooking();
+    await saveFlightBooking(backend);
     await pollWithReport(buildDelay(40));
     backend.context.clock.setNowMs(parseRomeTime('2027-01-12 00:10'));
 
@@ -94,13 +72,15 @@ describe('pollFlights', () => {
   });
 
   test('asks once for a shared flight, and never for a distant or departing one', async () => {
-    await saveFlightBooking();
-    await saveFlightBooking({ id: 'shared' });
+    await saveFlightBooking(backend);
+    await saveFlightBooking(backend, { id: 'shared' });
     await saveFlightBooking(
+      backend,
       { id: 'distant' },
       { scheduledAt: NOW_MS + 5 * DAY_MS },
     );
     await saveFlightBooking(
+      backend,
       { id: 'departing' },
       { flightNumber: 'BA572', pickup: MILAN_DUOMO, dropOff: MALPENSA },
     );
@@ -113,7 +93,7 @@ describe('pollFlights', () => {
   });
 
   test('keeps the moved pickup when a landing is reported with no estimate', async () => {
-    await saveFlightBooking();
+    await saveFlightBooking(backend);
     await pollWithReport(buildDelay(40));
 
     await pollWithReport({
@@ -128,7 +108,7 @@ describe('pollFlights', () => {
   });
 
   test('leaves the pickup once the driver has arrived', async () => {
-    await saveFlightBooking({ status: 'arrived' });
+    await saveFlightBooking(backend, { status: 'arrived' });
 
     await pollWithReport(buildDelay(40));
 
@@ -138,7 +118,7 @@ describe('pollFlights', () => {
   });
 
   test('keeps the last status when the provider fails', async () => {
-    await saveFlightBooking();
+    await saveFlightBooking(backend);
     await pollWithReport(buildDelay(40));
     backend.context.flightProvider.getStatus.mockRejectedValue(
       new Error('timeout'),
@@ -153,10 +133,11 @@ describe('pollFlights', () => {
 
   test('updates a flight while the provider fails for another', async () => {
     await saveFlightBooking(
+      backend,
       { id: 'failing' },
       { flightNumber: 'BA572', scheduledAt: LANDING_AT - HOUR_MS },
     );
-    await saveFlightBooking();
+    await saveFlightBooking(backend);
     backend.context.flightProvider.getStatus.mockRejectedValueOnce(
       new Error('timeout'),
     );
@@ -169,7 +150,7 @@ describe('pollFlights', () => {
   });
 
   test('notifies once of a delay that several polls report', async () => {
-    await saveFlightBooking();
+    await saveFlightBooking(backend);
 
     const cards = await listFlightCards(async () => {
       await pollWithReport(buildDelay(40));
@@ -181,13 +162,24 @@ describe('pollFlights', () => {
       { kind: 'flight_changed', pickupAt: parseRomeTime('2027-01-12 00:45') },
     ]);
   });
+
+  test('notifies the customer once small shifts add up to a quarter of an hour', async () => {
+    await saveFlightBooking(backend);
+    await pollWithReport(buildDelay(12));
+
+    const cards = await listFlightCards(() => pollWithReport(buildDelay(15)));
+
+    expect(cards).toMatchObject([
+      { kind: 'flight_changed', pickupAt: parseRomeTime('2027-01-12 00:20') },
+    ]);
+  });
 });
 
 describe('recordFlightStatus', () => {
-  beforeEach(() => saveFlightBooking());
+  beforeEach(() => saveFlightBooking(backend));
 
   test('holds against a provider that still reports the timetable', async () => {
-    await recordStatus({
+    await recordStatus(backend, {
       status: 'delayed',
       estimatedArr: LANDING_AT + HOUR_MS,
     });
@@ -201,7 +193,9 @@ describe('recordFlightStatus', () => {
 
   test('notifies of a cancelled flight', async () => {
     expect(
-      await listFlightCards(() => recordStatus({ status: 'cancelled' })),
+      await listFlightCards(() =>
+        recordStatus(backend, { status: 'cancelled' }),
+      ),
     ).toMatchObject([{ kind: 'flight_cancelled', flightNumber: 'AZ611' }]);
   });
 
@@ -210,95 +204,7 @@ describe('recordFlightStatus', () => {
     [LANDING_AT - DAY_MS, 'flight_estimate_implausible'],
   ])('refuses a delay with the estimate %s', async (estimatedArr, code) => {
     await expect(
-      recordStatus({ status: 'delayed', estimatedArr }),
+      recordStatus(backend, { status: 'delayed', estimatedArr }),
     ).rejects.toMatchObject({ code });
   });
-});
-
-describe('changeTransferTime', () => {
-  const NEW_FLIGHT = {
-    scheduledAt: parseRomeTime('2027-01-12 07:00'),
-    flightNumber: 'lh 232',
-  };
-
-  test('moves the pickup and the deadline at the same price', async () => {
-    await backend.saveDocument(
-      'bookings',
-      buildTransferBooking({ pickupAt: NOW_MS + DAY_MS }),
-    );
-
-    expect(
-      await changeTime({ scheduledAt: NOW_MS + 5 * DAY_MS }),
-    ).toMatchObject({
-      pickupAt: NOW_MS + 5 * DAY_MS,
-      freeCancellationEndsAt: NOW_MS + 4 * DAY_MS,
-      totalCents: 12_000,
-    });
-  });
-
-  test('refuses after the free-cancellation deadline', async () => {
-    await saveFlightBooking();
-
-    await expect(changeTime(NEW_FLIGHT)).rejects.toMatchObject({
-      code: 'time_change_closed',
-    });
-  });
-
-  test("hides another customer's booking", async () => {
-    await saveFlightBooking();
-    await backend.saveCustomer({ id: 'customer-2' });
-
-    await expect(changeTime(NEW_FLIGHT, 'customer-2')).rejects.toMatchObject({
-      code: 'not_found',
-    });
-  });
-
-  describe('after a cancelled flight', () => {
-    beforeEach(async () => {
-      await saveFlightBooking();
-      await recordStatus({ status: 'cancelled' });
-    });
-
-    test('tracks the new flight, although the deadline has passed', async () => {
-      expect(await changeTime(NEW_FLIGHT)).toMatchObject({
-        pickupAt: parseRomeTime('2027-01-12 07:15'),
-        isFlightCancelled: false,
-        trip: { flightId: 'LH232_2027-01-12' },
-      });
-    });
-
-    test('allows no second change', async () => {
-      await changeTime(NEW_FLIGHT);
-
-      await expect(
-        changeTime({ ...NEW_FLIGHT, scheduledAt: NOW_MS + 5 * DAY_MS }),
-      ).rejects.toMatchObject({ code: 'time_change_closed' });
-    });
-
-    test('accepts a retry of the same change', async () => {
-      const changedBooking = await changeTime(NEW_FLIGHT);
-
-      expect(await changeTime(NEW_FLIGHT)).toEqual(changedBooking);
-    });
-
-    test('refuses the cancelled flight itself', async () => {
-      await expect(
-        changeTime({
-          scheduledAt: LANDING_AT - HOUR_MS,
-          flightNumber: 'AZ611',
-        }),
-      ).rejects.toMatchObject({ code: 'flight_cancelled' });
-    });
-  });
-});
-
-test('notifies the customer once small shifts add up to a quarter of an hour', async () => {
-  await saveFlightBooking();
-  await pollWithReport(buildDelay(12));
-
-  const cards = await listFlightCards(() => pollWithReport(buildDelay(15)));
-
-  expect(cards).toMatchObject([
-    { kind: 'flight_changed', pickupAt: parseRomeTime('2027-01-12 00:20') },
-  ]);
 });

@@ -62,7 +62,7 @@ async function addCustomer({ provider, addSavedCard, ...controls }) {
   };
 }
 
-export function createFakeHarness() {
+function createFakeHarness() {
   const provider = createFakePaymentProvider({ clock: createFakeClock() });
   return addCustomer({
     provider,
@@ -97,3 +97,9 @@ export async function createRevolutHarness() {
     stop: server.stop,
   });
 }
+
+/** For `describe.each`: every implementation of `PaymentProvider`. */
+export const PROVIDER_HARNESSES = [
+  ['the fake provider', createFakeHarness],
+  ['the Revolut provider', createRevolutHarness],
+];
