@@ -1,6 +1,7 @@
 import { existsSync, rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { context } from 'esbuild';
+import { setLedgerDirectory } from '../fakes/devPaymentProvider';
 import { seedCustomerHistory } from '../seed/history/seedCustomerHistory';
 import { LOGIN_DESCRIPTIONS, TEST_LOGINS, TEST_PASSWORD } from '../seed/logins';
 import { seedEmulators } from '../seed/seedEmulators';
@@ -23,7 +24,8 @@ import {
 import { runScheduler } from '../stack/scheduler';
 import { startWebAppDevServers } from '../stack/webApps';
 
-const DATA_DIRECTORY = '.firebase/dev-data';
+const DATA_DIRECTORY = '.firebase/dev';
+const EXPORT_DIRECTORY = `${DATA_DIRECTORY}/emulators`;
 /** An iPhone reaches Metro and the emulators only over the local network. */
 const IS_LAN_ENABLED = process.env.CORSIA_LAN === '1';
 
@@ -66,11 +68,12 @@ void runScript(async () => {
   }
 
   await watchFunctions();
-  const isFirstRun = !existsSync(DATA_DIRECTORY);
-  const importArgs = isFirstRun ? [] : [`--import=${DATA_DIRECTORY}`];
+  setLedgerDirectory(`${DATA_DIRECTORY}/ledger`);
+  const isFirstRun = !existsSync(EXPORT_DIRECTORY);
+  const importArgs = isFirstRun ? [] : [`--import=${EXPORT_DIRECTORY}`];
   await startBackend(IS_LAN_ENABLED ? writeLanConfig() : 'firebase.dev.json', [
     ...importArgs,
-    `--export-on-exit=${DATA_DIRECTORY}`,
+    `--export-on-exit=${EXPORT_DIRECTORY}`,
   ]);
   await seedEmulators();
   if (isFirstRun) {

@@ -1,7 +1,8 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { initializeDevClock } from '../fakes/devClock';
+import { setLedgerDirectory } from '../fakes/devPaymentProvider';
 import { createSmtpInbox } from '../fakes/smtpInbox';
 import { seedEmulators } from '../seed/seedEmulators';
 import { HOST, PORTS } from './addresses';
@@ -17,7 +18,7 @@ export const DEV_FUNCTIONS_DIRECTORY = 'dev/functions';
 /** High enough that tests never sell out each other's vehicle. */
 const TEST_UNIT_COUNT = 500;
 
-/** Starts the clock, the SMTP inbox, the control server and all three emulators. */
+/** Starts the clock, the SMTP inbox, the control server and all three emulators. Call `setLedgerDirectory` first. */
 export async function startBackend(
   configPath: string,
   emulatorArgs: string[] = [],
@@ -42,9 +43,9 @@ export async function startBackend(
   await waitForHttpOk(SCHEDULED_JOBS_URL);
 }
 
-/** A seeded backend with its own Functions build. Its scheduled jobs run only on request. */
-export async function startTestBackend(
-  sourceDirectory = DEV_FUNCTIONS_DIRECTORY,
+/** A backend with no data and its own Functions build. Its scheduled jobs run only on request. */
+export async function startEmptyBackend(
+  sourceDirectory: string,
 ): Promise<void> {
   await build(
     createFunctionsBuildOptions(
@@ -52,6 +53,15 @@ export async function startTestBackend(
       join(STACK_DIRECTORY, DEV_FUNCTIONS_DIRECTORY),
     ),
   );
+  const ledgerDirectory = join(STACK_DIRECTORY, 'ledger');
+  rmSync(ledgerDirectory, { recursive: true, force: true });
+  setLedgerDirectory(ledgerDirectory);
   await startBackend(writeTestProject());
+}
+
+export async function startTestBackend(
+  sourceDirectory = DEV_FUNCTIONS_DIRECTORY,
+): Promise<void> {
+  await startEmptyBackend(sourceDirectory);
   await seedEmulators(TEST_UNIT_COUNT);
 }

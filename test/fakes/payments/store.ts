@@ -1,5 +1,3 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import type {
   IntentRequest,
   PaymentIntent,
@@ -68,46 +66,9 @@ function createMemoryRecordStore<
   };
 }
 
-function createFirestoreRecordStore<Entry extends { id: string }>(
-  firestore: Firestore,
-  collectionName: string,
-): RecordStore<Entry> {
-  const collection = firestore.collection(collectionName);
-  return {
-    findRecord: async id =>
-      (await collection.doc(id).get()).data() as Entry | undefined,
-    listRecords: async filter => {
-      const query = filter
-        ? collection.where('reference', '==', filter.reference)
-        : collection;
-      return (await query.get()).docs.map(document => document.data() as Entry);
-    },
-    updateRecord: (id, change) =>
-      firestore.runTransaction(async transaction => {
-        const snapshot = await transaction.get(collection.doc(id));
-        const record = change(snapshot.data() as Entry | undefined);
-        transaction.set(snapshot.ref, record);
-        return record;
-      }),
-    deleteRecord: async id => {
-      await collection.doc(id).delete();
-    },
-  };
-}
-
 export function createMemoryPaymentStore(): FakePaymentStore {
   return {
     customers: createMemoryRecordStore(),
     intents: createMemoryRecordStore(),
-  };
-}
-
-/** For the emulator, which runs each function in a process of its own. */
-export function createFirestorePaymentStore(
-  firestore: Firestore,
-): FakePaymentStore {
-  return {
-    customers: createFirestoreRecordStore(firestore, 'fakePaymentCustomers'),
-    intents: createFirestoreRecordStore(firestore, 'fakePaymentIntents'),
   };
 }
