@@ -14,8 +14,8 @@ export function createFunctionsBuildOptions(
     format: 'cjs',
     target: 'node20',
     external: Object.keys(functionsPackage.dependencies),
-    // JSON stays in files of its own, so that the address data is parsed only where it is used.
-    loader: { '.json': 'copy', '.ttf': 'binary' },
+    // The address data and the fonts stay in files of their own, which only the functions that use them read.
+    loader: { '.json': 'copy', '.ttf': 'file' },
     // Node's import() refuses JSON without an attribute, and require() does not.
     supported: { 'dynamic-import': false },
     sourcemap: true,

@@ -1,5 +1,5 @@
-/** The build embeds a font as its bytes. */
+/** The build copies a font next to the bundle, and imports its path relative to the bundle. */
 declare module '*.ttf' {
-  const bytes: Uint8Array;
-  export default bytes;
+  const relativePath: string;
+  export default relativePath;
 }

@@ -112,7 +112,7 @@ export async function renderPdf(
   drawContent: (pdf: Pdf) => void,
 ): Promise<Buffer> {
   // Loaded on first use, so that the functions which render nothing start faster.
-  const [{ default: PDFDocument }, fontFiles] = await Promise.all([
+  const [{ default: PDFDocument }, { FONT_PATHS }] = await Promise.all([
     import('pdfkit'),
     import('./fontFiles'),
   ]);
@@ -125,6 +125,8 @@ export async function renderPdf(
       bottom: FOOTER_HEIGHT,
       left: PAGE_MARGIN,
     },
+    // The default is Helvetica, whose metrics would be parsed and never used.
+    font: '',
     bufferPages: true,
     lang: frame.language,
     displayTitle: true,
@@ -134,8 +136,8 @@ export async function renderPdf(
       CreationDate: new Date(frame.createdAt),
     },
   });
-  for (const name of ['regular', 'semiBold', 'bold'] as const) {
-    pdf.registerFont(name, fontFiles[name]);
+  for (const [name, path] of Object.entries(FONT_PATHS)) {
+    pdf.registerFont(name, path);
   }
 
   drawHeader(pdf, frame);
