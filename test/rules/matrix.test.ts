@@ -51,6 +51,7 @@ const ACCESS_MATRIX = {
   accountDeletions: SERVER_ONLY,
   agentActions: AGENT_ONLY,
   agents: AGENT_ONLY,
+  bookingReferences: SERVER_ONLY,
   bookings: OWNED,
   branches: PUBLIC,
   chatThreads: OWNED,

@@ -27,8 +27,8 @@ export interface User {
   pointsBalance: number;
   lifetimePoints: number;
   tier: Tier;
-  /** Written by each checkout, so that one customer's checkouts run one at a time. */
-  lastCheckoutAt: number | null;
+  /** The bookings that were unpaid at the last checkout, including its own. Absent before the first. */
+  pendingBookingIds?: string[];
   createdAt: number;
 }
 

@@ -25,7 +25,6 @@ export function buildNewUser(
     pointsBalance: 0,
     lifetimePoints: 0,
     tier: 'base',
-    lastCheckoutAt: null,
     ...fields,
   };
 }

@@ -149,6 +149,13 @@ export interface TransferBooking extends BookingBase {
 
 export type Booking = RentalBooking | TransferBooking;
 
+/** Keeps a booking's reference, which is its `id`, from being used again, also after the booking's deletion. */
+interface BookingReference {
+  id: string;
+  createdAt: number;
+}
+
 export interface BookingCollections {
+  bookingReferences: BookingReference;
   bookings: Booking;
 }

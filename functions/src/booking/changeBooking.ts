@@ -1,14 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError, type Booking } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
-import { prepareClubWrites } from '../club/prepareClubWrites';
+import { addClubWrites } from '../club/addClubWrites';
+import {
+  isWriteConflict,
+  retryOnConflict,
+  updateIfPresent,
+} from '../core/conditionalWrites';
 import type { ServerContext } from '../core/context';
-import { type Database, requireData } from '../core/database';
-import { type PendingWrite, prepareUpdate } from './pendingWrite';
-import { prepareInventoryWrites } from './prepareInventoryWrites';
+import { type Database, encodeChanges } from '../core/database';
+import { addInventoryWrites } from './addInventoryWrites';
 import { deriveBooking } from './state/deriveBooking';
+import {
+  commitBooking,
+  requireVersionedBooking,
+  type VersionedBooking,
+} from './versionedBooking';
+
+/** Runs again after a conflict. What it adds to `batch` is committed with the booking. */
+type BookingTransform = (
+  booking: Booking,
+  batch: WriteBatch,
+) => Booking | Promise<Booking>;
 
 export function assertRevision(
   booking: Booking,
@@ -41,60 +56,88 @@ function needsNewRevision(previous: Booking, current: Booking): boolean {
   });
 }
 
-async function prepareQuoteRelease(
-  database: Database,
-  transaction: Transaction,
-  previous: Booking,
-  current: Booking,
-): Promise<PendingWrite[]> {
-  if (
-    current.type === 'rental' ||
-    current.isCancelledForFree === previous.isCancelledForFree
-  ) {
-    return [];
-  }
-  return prepareUpdate(
-    transaction,
-    database.getReference('quotes', current.quoteId),
-    () => ({ bookingId: null }),
+/** Includes `revision` even when it is unchanged, so that every commit checks the booking's version. */
+function pickChangedFields(previous: Booking, current: Booking): object {
+  const changedEntries = Object.entries(current).filter(
+    ([field, value]) =>
+      !isDeepStrictEqual(value, previous[field as keyof Booking]),
   );
+  return { ...Object.fromEntries(changedEntries), revision: current.revision };
 }
 
-/**
- * Applies `change` in a transaction, together with its effects on inventory, points, codes and the
- * quote. Those effects read documents, so a `change` that writes must not end a booking, hand over
- * a rental or move money.
- */
+async function addQuoteRelease(
+  database: Database,
+  batch: WriteBatch,
+  previous: Booking,
+  current: Booking,
+): Promise<void> {
+  if (
+    current.type !== 'rental' &&
+    current.isCancelledForFree !== previous.isCancelledForFree
+  ) {
+    await updateIfPresent(
+      batch,
+      database.getReference('quotes', current.quoteId),
+      () => ({ bookingId: null }),
+    );
+  }
+}
+
+async function commitChange(
+  context: ServerContext,
+  { booking: previous, updateTime }: VersionedBooking,
+  change: BookingTransform,
+): Promise<VersionedBooking> {
+  const { clock, database } = context;
+  const batch = database.firestore.batch();
+  const changed = await change(previous, batch);
+  const current = deriveBooking(changed, clock.getNowMs());
+
+  await Promise.all([
+    addInventoryWrites(database, batch, previous, current),
+    addClubWrites(context, batch, previous, current),
+    addQuoteRelease(database, batch, previous, current),
+  ]);
+
+  const revised = needsNewRevision(previous, current)
+    ? { ...current, revision: previous.revision + 1 }
+    : current;
+  batch.update(
+    database.getReference('bookings', previous.id),
+    encodeChanges(pickChangedFields(previous, revised)),
+    { lastUpdateTime: updateTime },
+  );
+  return commitBooking(batch, revised);
+}
+
+/** Applies `change` to the latest booking, atomically with its effects on inventory, points, codes and the quote. */
 export function changeBooking(
   context: ServerContext,
   bookingId: string,
-  change: (
-    booking: Booking,
-    transaction: Transaction,
-  ) => Booking | Promise<Booking>,
-): Promise<Booking> {
-  const { clock, database } = context;
-  const reference = database.getReference('bookings', bookingId);
+  change: BookingTransform,
+): Promise<VersionedBooking> {
+  const reference = context.database.getReference('bookings', bookingId);
+  return retryOnConflict(async () =>
+    commitChange(
+      context,
+      requireVersionedBooking(await reference.get()),
+      change,
+    ),
+  );
+}
 
-  return database.runTransaction(async transaction => {
-    const previous = requireData(await transaction.get(reference));
-    const changed = await change(previous, transaction);
-    const current = deriveBooking(changed, clock.getNowMs());
-    if (isDeepStrictEqual(previous, current)) {
-      return previous;
+/** `changeBooking` without its read, while `known` is the latest version. `change` must not refuse, because `known` can be outdated. */
+export async function changeKnownBooking(
+  context: ServerContext,
+  known: VersionedBooking,
+  change: BookingTransform,
+): Promise<VersionedBooking> {
+  try {
+    return await commitChange(context, known, change);
+  } catch (error) {
+    if (isWriteConflict(error)) {
+      return changeBooking(context, known.booking.id, change);
     }
-
-    const writes = await Promise.all([
-      prepareInventoryWrites(database, transaction, previous, current),
-      prepareClubWrites(context, transaction, previous, current),
-      prepareQuoteRelease(database, transaction, previous, current),
-    ]);
-    writes.flat().forEach(write => write());
-
-    const revised = needsNewRevision(previous, current)
-      ? { ...current, revision: previous.revision + 1 }
-      : current;
-    transaction.set(reference, revised);
-    return revised;
-  });
+    throw error;
+  }
 }

@@ -5,18 +5,22 @@ import { logger } from 'firebase-functions/logger';
 
 import type { ServerContext } from '../core/context';
 import { redactError } from '../core/redactError';
-import { changeBooking } from './changeBooking';
+import { changeKnownBooking } from './changeBooking';
 import { type BookingUpdate, readProviderUpdates } from './providerUpdates';
 import { type PaymentContext, runPaymentAction } from './runPaymentAction';
 import { applyDeadlines } from './state/transitions';
+import {
+  requireVersionedBooking,
+  type VersionedBooking,
+} from './versionedBooking';
 
 /** Deadlines come first, so that an authorization never confirms a booking that has expired. */
 function recordUpdates(
   context: ServerContext,
-  bookingId: string,
+  known: VersionedBooking,
   updates: BookingUpdate[],
-): Promise<Booking> {
-  return changeBooking(context, bookingId, booking => {
+): Promise<VersionedBooking> {
+  return changeKnownBooking(context, known, booking => {
     const nowMs = context.clock.getNowMs();
     return updates.reduce(
       (updated, update) => update(updated, nowMs),
@@ -38,54 +42,55 @@ function clearPollFailures(booking: Booking): Booking {
 
 async function refreshBooking(
   context: ServerContext,
-  booking: Booking,
-): Promise<Booking> {
+  known: VersionedBooking,
+): Promise<VersionedBooking> {
+  const { booking } = known;
   const updates = await readProviderUpdates(context, booking);
   const isDue =
     booking.nextReconciliationAt !== null &&
     booking.nextReconciliationAt <= context.clock.getNowMs();
   return updates.length > 0 || isDue
-    ? recordUpdates(context, booking.id, [clearPollFailures, ...updates])
-    : booking;
+    ? recordUpdates(context, known, [clearPollFailures, ...updates])
+    : known;
 }
 
 async function runPendingActions(
   context: PaymentContext,
-  refreshed: Booking,
+  refreshed: VersionedBooking,
 ): Promise<Booking> {
-  let booking = refreshed;
-  while (booking.pendingPaymentAction) {
-    const action = booking.pendingPaymentAction;
-    const update = await runPaymentAction(context, booking, action);
-    booking = await recordUpdates(context, booking.id, [update]);
-    if (isDeepStrictEqual(booking.pendingPaymentAction, action)) {
+  let known = refreshed;
+  while (known.booking.pendingPaymentAction) {
+    const action = known.booking.pendingPaymentAction;
+    const update = await runPaymentAction(context, known.booking, action);
+    known = await recordUpdates(context, known, [update]);
+    if (isDeepStrictEqual(known.booking.pendingPaymentAction, action)) {
       throw new Error(
         `the provider has not finished the ${action.kind} action`,
       );
     }
   }
-  return booking;
+  return known.booking;
 }
 
 /**
- * Brings `booking` and the payment provider into agreement. It is safe to repeat and to run in
+ * Brings a booking and the payment provider into agreement. It is safe to repeat and to run in
  * parallel. A failure is recorded on the booking instead of thrown, and the scheduled job retries.
  */
 export async function reconcileBooking(
   context: PaymentContext,
-  booking: Booking,
+  known: VersionedBooking,
 ): Promise<Booking> {
   try {
     return await runPendingActions(
       context,
-      await refreshBooking(context, booking),
+      await refreshBooking(context, known),
     );
   } catch (error) {
     logger.warn('payment reconciliation failed', {
-      bookingId: booking.id,
+      bookingId: known.booking.id,
       ...redactError(error),
     });
-    return recordUpdates(context, booking.id, [countFailure]);
+    return (await recordUpdates(context, known, [countFailure])).booking;
   }
 }
 
@@ -95,6 +100,8 @@ export async function reconcilePayment(
   bookingId: string,
 ): Promise<Booking | null> {
   const reference = context.database.getReference('bookings', bookingId);
-  const booking = (await reference.get()).data();
-  return booking ? reconcileBooking(context, booking) : null;
+  const snapshot = await reference.get();
+  return snapshot.exists
+    ? reconcileBooking(context, requireVersionedBooking(snapshot))
+    : null;
 }

@@ -5,7 +5,7 @@ import {
   type User,
   type Voucher,
 } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { type Database, listDocuments } from '../core/database';
 
@@ -65,7 +65,7 @@ async function assertCanBeReferred(
 
 /**
  * Resolves a normalized `code` to the discount that `user` may take, or throws the refusal. It locks
- * nothing: only `user` can claim the result, and their checkouts run one at a time.
+ * nothing: only `user` can claim the result, and only one of their parallel checkouts commits.
  */
 export async function readDiscountCode(
   database: Database,
@@ -101,19 +101,20 @@ export async function readDiscountCode(
   };
 }
 
+/** Returns the fields of the customer that must be written in the same commit. */
 export function claimDiscountCode(
   database: Database,
-  transaction: Transaction,
+  batch: WriteBatch,
   discountCode: DiscountCode,
   { userId, bookingId }: { userId: string; bookingId: string },
-): void {
+): Partial<User> {
   if (discountCode.kind === 'voucher') {
-    transaction.update(database.getReference('vouchers', discountCode.code), {
+    batch.update(database.getReference('vouchers', discountCode.code), {
       bookingId,
     });
-    return;
+    return {};
   }
-  transaction.set(database.getReference('referrals', userId), {
+  batch.set(database.getReference('referrals', userId), {
     id: userId,
     inviterId: discountCode.inviterId,
     inviteeId: userId,
@@ -121,7 +122,5 @@ export function claimDiscountCode(
     status: 'signed_up',
     rewardedAt: null,
   });
-  transaction.update(database.getReference('users', userId), {
-    referredBy: discountCode.inviterId,
-  });
+  return { referredBy: discountCode.inviterId };
 }

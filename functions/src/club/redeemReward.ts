@@ -8,7 +8,7 @@ import {
 import type { CustomerContext } from '../core/context';
 import { listDocuments, requireData } from '../core/database';
 import { generateReadableCode } from '../core/signing';
-import { addPoints } from './addPoints';
+import { addPointsEntry } from './addPointsEntry';
 
 /** Differs from the length of a referral code, so that one code is never both. */
 const VOUCHER_CODE_LENGTH = 10;
@@ -17,11 +17,11 @@ export function redeemReward(
   { clock, database, user: caller }: CustomerContext,
   { requestId, rewardId }: ParsedInput<'redeemReward'>,
 ): Promise<Voucher> {
+  const userReference = database.getReference('users', caller.id);
+
   return database.runTransaction(async transaction => {
     // The lock on the user serializes their redemptions, so the query below needs no range lock.
-    const user = requireData(
-      await transaction.get(database.getReference('users', caller.id)),
-    );
+    const user = requireData(await transaction.get(userReference));
     const [rewardSnapshot, [issuedVoucher]] = await Promise.all([
       database.getReference('rewards', rewardId).get(),
       listDocuments(
@@ -54,7 +54,7 @@ export function redeemReward(
       createdAt: clock.getNowMs(),
     };
     transaction.create(database.getReference('vouchers', voucher.id), voucher);
-    addPoints(database, transaction, user, {
+    const pointsFields = addPointsEntry(database, transaction, user, {
       delta: -reward.costPoints,
       reason: 'redeem',
       affectsTier: false,
@@ -62,6 +62,7 @@ export function redeemReward(
       bookingReference: null,
       createdAt: voucher.createdAt,
     });
+    transaction.update(userReference, pointsFields);
     return voucher;
   });
 }

@@ -28,6 +28,11 @@ export interface Database {
     name: Name,
     id: string,
   ) => DocumentReference<Collections[Name]>;
+  /** A read that `prefetchDocuments` can answer. */
+  readDocument: <Name extends CollectionName>(
+    name: Name,
+    id: string,
+  ) => Promise<DocumentSnapshot<Collections[Name]>>;
   runTransaction: <Result>(
     update: (transaction: Transaction) => Promise<Result>,
   ) => Promise<Result>;
@@ -46,6 +51,7 @@ export function createDatabase(firestore: Firestore): Database {
     firestore,
     getCollection,
     getReference: (name, id) => getCollection(name).doc(id),
+    readDocument: (name, id) => getCollection(name).doc(id).get(),
     runTransaction: update => firestore.runTransaction(update),
   };
 }
@@ -93,18 +99,6 @@ export async function listDocuments<Model>(
 ): Promise<Model[]> {
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map(document => document.data());
-}
-
-/** One round trip, whereas the SDK sends a transaction's second `get` only after its first has returned. */
-export async function readDocumentPair<First, Second>(
-  transaction: Transaction,
-  first: DocumentReference<First>,
-  second: DocumentReference<Second>,
-): Promise<[DocumentSnapshot<First>, DocumentSnapshot<Second>]> {
-  // `getAll` applies the converter of each reference, but its type allows only one model.
-  const references = [first, second] as DocumentReference<unknown>[];
-  const snapshots = await transaction.getAll(...references);
-  return snapshots as [DocumentSnapshot<First>, DocumentSnapshot<Second>];
 }
 
 const JOB_PAGE_SIZE = 100;

@@ -9,7 +9,7 @@ export async function readRentalBranches(
   const readBranch = async (
     branchId: string,
   ): Promise<RentalBranches['pickupBranch']> =>
-    requireData(await database.getReference('branches', branchId).get());
+    requireData(await database.readDocument('branches', branchId));
 
   const pickupBranch = readBranch(search.pickupBranchId);
   const returnBranch =

@@ -1,5 +1,5 @@
 import { ApiError, type Booking, type TransferBooking } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { changeBooking } from '../booking/changeBooking';
 import type { ServerContext } from '../core/context';
@@ -16,12 +16,11 @@ export async function changeTransferBooking(
   bookingId: string,
   change: (
     booking: TransferBooking,
-    transaction: Transaction,
+    batch: WriteBatch,
   ) => TransferBooking | Promise<TransferBooking>,
 ): Promise<TransferBooking> {
-  return requireTransfer(
-    await changeBooking(context, bookingId, async (booking, transaction) =>
-      change(requireTransfer(booking), transaction),
-    ),
+  const changed = await changeBooking(context, bookingId, (booking, batch) =>
+    change(requireTransfer(booking), batch),
   );
+  return requireTransfer(changed.booking);
 }

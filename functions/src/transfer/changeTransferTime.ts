@@ -19,54 +19,48 @@ export function changeTransferTime(
 ): Promise<TransferBooking> {
   const { clock, database, user } = context;
 
-  return changeTransferBooking(
-    context,
-    input.bookingId,
-    async (booking, transaction) => {
-      assertOwner(booking, user.id);
-      const { trip } = booking;
-      const { scheduledAt } = input;
-      const flightNumber = trip.airportCode ? input.flightNumber : null;
-      const isRepeatedRequest =
-        scheduledAt === getScheduledAt(booking) &&
-        flightNumber === trip.flightNumber;
-      if (isRepeatedRequest && !booking.isFlightCancelled) {
-        return booking;
-      }
+  return changeTransferBooking(context, input.bookingId, async booking => {
+    assertOwner(booking, user.id);
+    const { trip } = booking;
+    const { scheduledAt } = input;
+    const flightNumber = trip.airportCode ? input.flightNumber : null;
+    const isRepeatedRequest =
+      scheduledAt === getScheduledAt(booking) &&
+      flightNumber === trip.flightNumber;
+    if (isRepeatedRequest && !booking.isFlightCancelled) {
+      return booking;
+    }
 
-      const nowMs = clock.getNowMs();
-      if (!canChangeTransferTime(booking, nowMs)) {
-        throw new ApiError(
-          'time_change_closed',
-          `booking ${booking.id} is past its deadline or under way`,
-        );
-      }
-      const { pickupAt, ...flightFields } = calculateSchedule(
-        { scheduledAt, flightNumber },
-        trip.scheduledArrivalAt !== null,
+    const nowMs = clock.getNowMs();
+    if (!canChangeTransferTime(booking, nowMs)) {
+      throw new ApiError(
+        'time_change_closed',
+        `booking ${booking.id} is past its deadline or under way`,
       );
-      const { flightId } = flightFields;
-      const flight = flightId
-        ? (
-            await transaction.get(database.getReference('flights', flightId))
-          ).data()
-        : undefined;
-      if (flight?.status === 'cancelled') {
-        throw new ApiError(
-          'flight_cancelled',
-          `flight ${flight.id} is cancelled`,
-          { field: 'flightNumber' },
-        );
-      }
-      assertPickupInBookingWindow(pickupAt, nowMs);
+    }
+    const { pickupAt, ...flightFields } = calculateSchedule(
+      { scheduledAt, flightNumber },
+      trip.scheduledArrivalAt !== null,
+    );
+    const { flightId } = flightFields;
+    const flight = flightId
+      ? (await database.getReference('flights', flightId).get()).data()
+      : undefined;
+    if (flight?.status === 'cancelled') {
+      throw new ApiError(
+        'flight_cancelled',
+        `flight ${flight.id} is cancelled`,
+        { field: 'flightNumber' },
+      );
+    }
+    assertPickupInBookingWindow(pickupAt, nowMs);
 
-      return {
-        ...booking,
-        pickupAt,
-        freeCancellationEndsAt: getFreeCancellationEndsAt(pickupAt),
-        trip: { ...trip, ...flightFields },
-        isFlightCancelled: false,
-      };
-    },
-  );
+    return {
+      ...booking,
+      pickupAt,
+      freeCancellationEndsAt: getFreeCancellationEndsAt(pickupAt),
+      trip: { ...trip, ...flightFields },
+      isFlightCancelled: false,
+    };
+  });
 }

@@ -23,6 +23,7 @@ export const DELETION_POLICIES: Record<CollectionName, DeletionPolicy> = {
   accountDeletions: NONE,
   agentActions: { action: 'delete', ownerFields: ['targetIds.userId'] },
   agents: DELETE_BY_ID,
+  bookingReferences: NONE,
   bookings: RETAIN_RECORDS,
   branches: NONE,
   chatThreads: DELETE_BY_ID,

@@ -6,7 +6,7 @@ import {
 } from '@corsia/domain';
 
 import { createCustomerOrigin } from '../state/transitions';
-import type { CheckoutScope, TripFields } from './preparedTrip';
+import type { CheckoutScope, TripFields } from './checkoutScope';
 
 /** A booking in `pending_payment` that has no payment attempt yet. */
 export function createPendingBooking(

@@ -52,8 +52,9 @@ export async function readPaymentSource(
       await assertCanPayInPerson(database, user, bookingType);
       return null;
     case 'saved_card': {
-      const reference = database.getReference('savedCards', choice.savedCardId);
-      const card = (await reference.get()).data();
+      const card = (
+        await database.readDocument('savedCards', choice.savedCardId)
+      ).data();
       if (card?.userId !== user.id) {
         throw new ApiError(
           'saved_card_missing',

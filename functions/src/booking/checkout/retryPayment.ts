@@ -6,13 +6,13 @@ import {
 } from '@corsia/domain';
 
 import type { CustomerContext } from '../../core/context';
-import { requireOwnedData } from '../../core/database';
-import { changeBooking } from '../changeBooking';
+import { assertOwner, changeBooking } from '../changeBooking';
 import { reconcileBooking } from '../reconcilePayment';
 import {
   createCustomerOrigin,
   startPaymentAttempt,
 } from '../state/transitions';
+import { requireVersionedBooking } from '../versionedBooking';
 import { readPaymentSource } from './paymentSource';
 
 const MAX_RETRY_COUNT = 10;
@@ -40,8 +40,11 @@ export async function retryPayment(
   const { clock, database, user } = context;
 
   // The previous attempt may have succeeded without its webhook having arrived.
-  const snapshot = await database.getReference('bookings', bookingId).get();
-  await reconcileBooking(context, requireOwnedData(snapshot, user.id));
+  const known = requireVersionedBooking(
+    await database.getReference('bookings', bookingId).get(),
+  );
+  assertOwner(known.booking, user.id);
+  await reconcileBooking(context, known);
 
   const retried = await changeBooking(context, bookingId, async booking => {
     const isPaid = !['pending_payment', 'cancelled'].includes(booking.status);

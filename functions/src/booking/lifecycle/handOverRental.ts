@@ -81,7 +81,7 @@ function assertDepositHeld(booking: Booking): void {
       );
 }
 
-/** The status changes in a second transaction, because it depends on the provider's reply. */
+/** The status changes in a second commit, because it depends on the provider's reply. */
 export async function handOverRental(
   context: AgentContext,
   { bookingId, expectedRevision, ...handover }: ParsedInput<'handOverRental'>,
@@ -104,7 +104,7 @@ export async function handOverRental(
     },
   );
 
-  return changeBooking(context, bookingId, booking => {
+  const handedOver = await changeBooking(context, bookingId, booking => {
     const rental = changeStatus(requireRental(booking), {
       ...createAgentOrigin(context),
       status: 'in_progress',
@@ -114,4 +114,5 @@ export async function handOverRental(
     }
     return { ...rental, handover };
   });
+  return handedOver.booking;
 }

@@ -46,9 +46,7 @@ export async function updateFlight(
   );
   await Promise.all(
     bookings.map(({ id }) =>
-      changeBooking(context, id, booking =>
-        Promise.resolve(followFlight(booking, flight)),
-      ),
+      changeBooking(context, id, booking => followFlight(booking, flight)),
     ),
   );
 }

@@ -23,7 +23,7 @@ export function assignDriver(
 ): Promise<TransferBooking> {
   const { agent, clock, database } = context;
 
-  return changeTransferBooking(context, bookingId, (booking, transaction) => {
+  return changeTransferBooking(context, bookingId, (booking, batch) => {
     assertRevision(booking, expectedRevision);
     if (!canAssignDriver(booking)) {
       throw new ApiError(
@@ -32,7 +32,7 @@ export function assignDriver(
       );
     }
     const nowMs = clock.getNowMs();
-    transaction.set(database.getReference('rides', bookingId), {
+    batch.set(database.getReference('rides', bookingId), {
       id: bookingId,
       userId: booking.userId,
       assignmentId: randomUUID(),

@@ -4,15 +4,14 @@ import type {
   TransferBooking,
   User,
 } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { Database } from '../../core/database';
-import type { PendingWrite } from '../pendingWrite';
 
 export interface CheckoutScope {
   database: Database;
-  transaction: Transaction;
-  /** As read in `transaction`. */
+  batch: WriteBatch;
+  /** The version that `batch` requires. */
   user: User;
   bookingId: string;
   nowMs: number;
@@ -26,10 +25,3 @@ export type TripFields = Pick<
     | Omit<RentalBooking, keyof BookingBase>
     | Omit<TransferBooking, keyof BookingBase>
   );
-
-/** A trip that is available, at its current price. */
-export interface PreparedTrip {
-  fields: TripFields;
-  /** Reserves the unit, or claims the quote. */
-  reserve: PendingWrite;
-}

@@ -3,43 +3,41 @@ import {
   getInventoryId,
   type RentalBooking,
 } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
+import { updateIfPresent, updateIfUnchanged } from '../core/conditionalWrites';
 import type { Database } from '../core/database';
-import { type PendingWrite, prepareUpdate } from './pendingWrite';
 
-async function prepareUnitArrival(
+async function addUnitArrival(
   database: Database,
-  transaction: Transaction,
+  batch: WriteBatch,
   { returnBranch, vehicle }: RentalBooking,
-): Promise<PendingWrite[]> {
+): Promise<void> {
   const id = getInventoryId(returnBranch.id, vehicle.id);
-  const reference = database.getReference('inventory', id);
-  const inventory = (await transaction.get(reference)).data() ?? {
+  const snapshot = await database.getReference('inventory', id).get();
+  const inventory = snapshot.data();
+  if (inventory) {
+    updateIfUnchanged(batch, snapshot, { unitCount: inventory.unitCount + 1 });
+    return;
+  }
+  batch.create(snapshot.ref, {
     id,
     branchId: returnBranch.id,
     vehicleId: vehicle.id,
-    unitCount: 0,
+    unitCount: 1,
     reservations: [],
-  };
-  return [
-    () =>
-      transaction.set(reference, {
-        ...inventory,
-        unitCount: inventory.unitCount + 1,
-      }),
-  ];
+  });
 }
 
 /** Keeps a rental's reservation in step with its status. A one-way return moves the unit. */
-export async function prepareInventoryWrites(
+export async function addInventoryWrites(
   database: Database,
-  transaction: Transaction,
+  batch: WriteBatch,
   previous: Booking,
   current: Booking,
-): Promise<PendingWrite[]> {
+): Promise<void> {
   if (current.type !== 'rental' || current.status === previous.status) {
-    return [];
+    return;
   }
   const { id, pickupBranch, returnBranch, status, vehicle } = current;
   const reference = database.getReference(
@@ -48,7 +46,7 @@ export async function prepareInventoryWrites(
   );
 
   if (status === 'in_progress') {
-    return prepareUpdate(transaction, reference, ({ reservations }) => ({
+    return updateIfPresent(batch, reference, ({ reservations }) => ({
       reservations: reservations.map(reservation =>
         reservation.bookingId === id
           ? { ...reservation, isHandedOver: true }
@@ -57,21 +55,18 @@ export async function prepareInventoryWrites(
     }));
   }
   if (current.isActive) {
-    return [];
+    return;
   }
 
   const movesUnit =
     status === 'completed' && pickupBranch.id !== returnBranch.id;
-  const release = await prepareUpdate(transaction, reference, inventory => ({
+  await updateIfPresent(batch, reference, inventory => ({
     reservations: inventory.reservations.filter(
       reservation => reservation.bookingId !== id,
     ),
     unitCount: Math.max(0, inventory.unitCount - (movesUnit ? 1 : 0)),
   }));
-  return movesUnit
-    ? [
-        ...release,
-        ...(await prepareUnitArrival(database, transaction, current)),
-      ]
-    : release;
+  if (movesUnit) {
+    await addUnitArrival(database, batch, current);
+  }
 }

@@ -1,15 +1,17 @@
 import { ApiError, type Checkout } from '@corsia/domain';
 
-import type { CheckoutScope, PreparedTrip } from './preparedTrip';
+import { updateIfUnchanged } from '../../core/conditionalWrites';
+import type { CheckoutScope, TripFields } from './checkoutScope';
 
 type TransferSelection = Extract<Checkout['trip'], { type: 'transfer' }>;
 
-export async function prepareTransfer(
-  { database, transaction, user, bookingId, nowMs }: CheckoutScope,
+/** Adds the claim to the batch, and returns the transfer at its quoted price. */
+export async function claimQuote(
+  { database, batch, user, bookingId, nowMs }: CheckoutScope,
   { quoteId, vehicleClass, passengerName, driverNote }: TransferSelection,
-): Promise<PreparedTrip> {
-  const quoteReference = database.getReference('quotes', quoteId);
-  const quote = (await transaction.get(quoteReference)).data();
+): Promise<TripFields> {
+  const quoteSnapshot = await database.readDocument('quotes', quoteId);
+  const quote = quoteSnapshot.data();
 
   // Expired quotes are deleted, so a missing quote gets the same refusal.
   if (!quote || nowMs >= Math.min(quote.expiresAt, quote.pickupAt)) {
@@ -36,28 +38,25 @@ export async function prepareTransfer(
     );
   }
 
+  updateIfUnchanged(batch, quoteSnapshot, { userId: user.id, bookingId });
   return {
-    fields: {
-      type: vehicleClass === 'minibus' ? 'minibus' : 'transfer',
-      pickupAt: quote.pickupAt,
-      quoteId,
-      vehicleClass,
-      trip: quote.trip,
-      passengerName,
-      driverNote,
-      driver: null,
-      isFlightCancelled: false,
-      priceLines: [
-        {
-          kind: 'transfer',
-          quantity: 1,
-          unitCents: totalCents,
-          amountCents: totalCents,
-        },
-      ],
-      totalCents,
-    },
-    reserve: () =>
-      transaction.update(quoteReference, { userId: user.id, bookingId }),
+    type: vehicleClass === 'minibus' ? 'minibus' : 'transfer',
+    pickupAt: quote.pickupAt,
+    quoteId,
+    vehicleClass,
+    trip: quote.trip,
+    passengerName,
+    driverNote,
+    driver: null,
+    isFlightCancelled: false,
+    priceLines: [
+      {
+        kind: 'transfer',
+        quantity: 1,
+        unitCents: totalCents,
+        amountCents: totalCents,
+      },
+    ],
+    totalCents,
   };
 }

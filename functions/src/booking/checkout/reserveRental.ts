@@ -10,24 +10,26 @@ import {
   hasAvailableUnit,
 } from '@corsia/domain';
 
-import { type Database, encodeChanges, requireData } from '../../core/database';
+import { updateIfUnchanged } from '../../core/conditionalWrites';
+import { type Database, requireData } from '../../core/database';
 import { readRentalBranches } from '../../rental/readRentalBranches';
-import type { CheckoutScope, PreparedTrip } from './preparedTrip';
+import type { CheckoutScope, TripFields } from './checkoutScope';
 
 type RentalSelection = Extract<Checkout['trip'], { type: 'rental' }>;
 
 function readExtras(database: Database, extraIds: string[]): Promise<Extra[]> {
   return Promise.all(
     [...new Set(extraIds)].map(async extraId =>
-      requireData(await database.getReference('extras', extraId).get()),
+      requireData(await database.readDocument('extras', extraId)),
     ),
   );
 }
 
-export async function prepareRental(
-  { database, transaction, user, bookingId, nowMs }: CheckoutScope,
+/** Adds the reservation to the batch, and returns the rental at its current price. */
+export async function reserveRental(
+  { database, batch, user, bookingId, nowMs }: CheckoutScope,
   { search, vehicleId, extraIds }: RentalSelection,
-): Promise<PreparedTrip> {
+): Promise<TripFields> {
   if (!canRentUntil(user, search.returnAt)) {
     throw new ApiError(
       'identity_required',
@@ -35,15 +37,11 @@ export async function prepareRental(
     );
   }
 
-  const inventoryReference = database.getReference(
-    'inventory',
-    getInventoryId(search.pickupBranchId, vehicleId),
-  );
-  // The catalogue is read outside the transaction, so that checkouts do not lock it.
+  const inventoryId = getInventoryId(search.pickupBranchId, vehicleId);
   const [inventorySnapshot, vehicleSnapshot, branches, extras] =
     await Promise.all([
-      transaction.get(inventoryReference),
-      database.getReference('vehicles', vehicleId).get(),
+      database.readDocument('inventory', inventoryId),
+      database.readDocument('vehicles', vehicleId),
       readRentalBranches(database, search),
       readExtras(database, extraIds),
     ]);
@@ -54,30 +52,27 @@ export async function prepareRental(
   if (!vehicle || !inventory || !hasAvailableUnit(inventory, search, nowMs)) {
     throw new ApiError(
       'sold_out',
-      `inventory ${inventoryReference.id} has no free unit from ${search.pickupAt} to ${search.returnAt}`,
+      `inventory ${inventoryId} has no free unit from ${search.pickupAt} to ${search.returnAt}`,
     );
   }
 
+  const reservation = { ...createReservationPeriod(search), bookingId };
+  updateIfUnchanged(batch, inventorySnapshot, {
+    reservations: [...inventory.reservations, reservation],
+  });
+
   const price = calculateRentalPrice(search, vehicle, extras);
-  const reservations = [
-    ...inventory.reservations,
-    { ...createReservationPeriod(search), bookingId },
-  ];
   return {
-    fields: {
-      ...branches,
-      type: 'rental',
-      pickupAt: search.pickupAt,
-      returnAt: search.returnAt,
-      vehicle,
-      extras,
-      priceLines: price.lines,
-      totalCents: price.totalCents,
-      includedKm: price.includedKm,
-      handover: null,
-      returnOdometerKm: null,
-    },
-    reserve: () =>
-      transaction.update(inventoryReference, encodeChanges({ reservations })),
+    ...branches,
+    type: 'rental',
+    pickupAt: search.pickupAt,
+    returnAt: search.returnAt,
+    vehicle,
+    extras,
+    priceLines: price.lines,
+    totalCents: price.totalCents,
+    includedKm: price.includedKm,
+    handover: null,
+    returnOdometerKm: null,
   };
 }

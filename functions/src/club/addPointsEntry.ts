@@ -1,5 +1,5 @@
 import { getTier, type PointsEntry, type User } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { Database } from '../core/database';
 
@@ -8,27 +8,35 @@ export interface PointsChange extends Omit<PointsEntry, 'id' | 'userId'> {
   affectsTier: boolean;
 }
 
+/** A transaction or a batch. */
+interface EntryWriter {
+  create: (
+    reference: DocumentReference<PointsEntry>,
+    entry: PointsEntry,
+  ) => unknown;
+}
+
 /**
- * The only writer of a balance, so that it always equals the sum of the entries. `user` must have
- * been read in `transaction`.
+ * Adds the entry to `writer`, and returns the fields of `user` that must be written in the same
+ * commit, so that the balance always equals the sum of the entries.
  */
-export function addPoints(
+export function addPointsEntry(
   database: Database,
-  transaction: Transaction,
+  writer: EntryWriter,
   user: User,
   { affectsTier, ...entry }: PointsChange,
-): void {
+): Pick<User, 'pointsBalance' | 'lifetimePoints' | 'tier'> {
   const entryReference = database.getCollection('pointsEntries').doc();
-  transaction.create(entryReference, {
+  writer.create(entryReference, {
     ...entry,
     id: entryReference.id,
     userId: user.id,
   });
 
   const lifetimePoints = user.lifetimePoints + (affectsTier ? entry.delta : 0);
-  transaction.update(database.getReference('users', user.id), {
+  return {
     pointsBalance: user.pointsBalance + entry.delta,
     lifetimePoints,
     tier: getTier(lifetimePoints),
-  });
+  };
 }

@@ -1,42 +1,39 @@
 import type { Booking } from '@corsia/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
-import { type PendingWrite, prepareUpdate } from '../booking/pendingWrite';
+import { updateIfPresent } from '../core/conditionalWrites';
 import type { ServerContext } from '../core/context';
 import type { Database } from '../core/database';
-import { addPoints, type PointsChange } from './addPoints';
+import { addPointsEntry, type PointsChange } from './addPointsEntry';
 
 interface BookingWrite {
   database: Database;
-  transaction: Transaction;
+  batch: WriteBatch;
   previous: Booking;
   current: Booking;
   nowMs: number;
 }
 
-/** Returns no write for a customer who has deleted their account. */
-async function preparePoints(
-  { database, transaction, nowMs }: BookingWrite,
+/** Writes nothing for a customer who has deleted their account. */
+async function addUserPoints(
+  { database, batch, nowMs }: BookingWrite,
   userId: string,
   change: Omit<PointsChange, 'createdAt'>,
-): Promise<PendingWrite[]> {
+): Promise<void> {
   if (change.delta === 0) {
-    return [];
+    return;
   }
-  const reference = database.getReference('users', userId);
-  const user = (await transaction.get(reference)).data();
-  const datedChange = { ...change, createdAt: nowMs };
-  return user
-    ? [() => addPoints(database, transaction, user, datedChange)]
-    : [];
+  await updateIfPresent(batch, database.getReference('users', userId), user =>
+    addPointsEntry(database, batch, user, { ...change, createdAt: nowMs }),
+  );
 }
 
 /** A booking earns points when it completes and returns points when it is cancelled, never both. */
-function prepareCustomerPoints(write: BookingWrite): Promise<PendingWrite[]> {
+function addCustomerPoints(write: BookingWrite): Promise<void> {
   const { previous, current } = write;
   const earnedDelta = current.pointsEarned - previous.pointsEarned;
   const returnedDelta = current.pointsReturned - previous.pointsReturned;
-  return preparePoints(write, current.userId, {
+  return addUserPoints(write, current.userId, {
     delta: earnedDelta + returnedDelta,
     reason: earnedDelta > 0 ? 'trip' : 'reversal',
     affectsTier: earnedDelta !== 0,
@@ -45,15 +42,13 @@ function prepareCustomerPoints(write: BookingWrite): Promise<PendingWrite[]> {
   });
 }
 
-async function prepareInviterReward(
-  write: BookingWrite,
-): Promise<PendingWrite[]> {
-  const { database, transaction, previous, current, nowMs } = write;
+async function addInviterReward(write: BookingWrite): Promise<void> {
+  const { database, batch, previous, current, nowMs } = write;
   const delta = current.inviterPoints - previous.inviterPoints;
   if (current.discountCode?.kind !== 'referral' || delta === 0) {
-    return [];
+    return;
   }
-  const points = await preparePoints(write, current.discountCode.inviterId, {
+  await addUserPoints(write, current.discountCode.inviterId, {
     delta,
     reason: delta > 0 ? 'referral' : 'reversal',
     affectsTier: true,
@@ -61,54 +56,51 @@ async function prepareInviterReward(
     bookingId: null,
     bookingReference: null,
   });
-  const qualification = await prepareUpdate(
-    transaction,
+  await updateIfPresent(
+    batch,
     database.getReference('referrals', current.userId),
     ({ rewardedAt }) => ({
       status: 'qualified' as const,
       rewardedAt: rewardedAt ?? nowMs,
     }),
   );
-  return [...points, ...qualification];
 }
 
-async function prepareCodeRelease({
+async function addCodeRelease({
   database,
-  transaction,
+  batch,
   previous,
   current,
-}: BookingWrite): Promise<PendingWrite[]> {
+}: BookingWrite): Promise<void> {
   const { discountCode, isCancelledForFree, userId } = current;
   if (!discountCode || !isCancelledForFree || previous.isCancelledForFree) {
-    return [];
+    return;
   }
   const releaseCode = (): { bookingId: null } => ({ bookingId: null });
   return discountCode.kind === 'voucher'
-    ? prepareUpdate(
-        transaction,
+    ? updateIfPresent(
+        batch,
         database.getReference('vouchers', discountCode.code),
         releaseCode,
       )
-    : prepareUpdate(
-        transaction,
+    : updateIfPresent(
+        batch,
         database.getReference('referrals', userId),
         releaseCode,
       );
 }
 
-/** The points, vouchers and referrals that change with a booking, in the same transaction. */
-export async function prepareClubWrites(
+/** The points, vouchers and referrals that change with a booking, in the same commit. */
+export async function addClubWrites(
   { clock, database }: ServerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
   previous: Booking,
   current: Booking,
-): Promise<PendingWrite[]> {
-  const nowMs = clock.getNowMs();
-  const write = { database, transaction, previous, current, nowMs };
-  const writes = await Promise.all([
-    prepareCustomerPoints(write),
-    prepareInviterReward(write),
-    prepareCodeRelease(write),
+): Promise<void> {
+  const write = { database, batch, previous, current, nowMs: clock.getNowMs() };
+  await Promise.all([
+    addCustomerPoints(write),
+    addInviterReward(write),
+    addCodeRelease(write),
   ]);
-  return writes.flat();
 }

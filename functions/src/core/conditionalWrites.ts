@@ -1,0 +1,63 @@
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  GrpcStatus,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
+
+import { type Changes, encodeChanges } from './database';
+
+// Optimistic transactions: read without locks, then commit one batch whose preconditions fail if a
+// document has changed since. Unlike `runTransaction`, a batch returns the version that it wrote, so
+// a following write needs no read.
+
+/** Each conflict means that another request committed, so this many can contend for a document. */
+const MAX_ATTEMPT_COUNT = 30;
+
+const CONFLICT_CODES: unknown[] = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+];
+
+/** True when a batch wrote nothing, because one of its preconditions failed. */
+export function isWriteConflict(error: unknown): boolean {
+  return CONFLICT_CODES.includes((error as { code?: unknown }).code);
+}
+
+/** `readAndCommit` must read again whatever its batch depends on. */
+export async function retryOnConflict<Result>(
+  readAndCommit: () => Promise<Result>,
+): Promise<Result> {
+  for (let attemptNumber = 1; ; attemptNumber += 1) {
+    try {
+      return await readAndCommit();
+    } catch (error) {
+      if (!isWriteConflict(error) || attemptNumber === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
+/** `batch` must have no earlier write to the document, which would itself fail the precondition. */
+export function updateIfUnchanged<Model>(
+  batch: WriteBatch,
+  { ref, updateTime }: DocumentSnapshot<Model>,
+  changes: Changes<Model>,
+): void {
+  batch.update(ref, encodeChanges(changes), { lastUpdateTime: updateTime });
+}
+
+/** Reads the document and adds its conditional update to `batch`, unless it has been deleted. */
+export async function updateIfPresent<Model>(
+  batch: WriteBatch,
+  reference: DocumentReference<Model>,
+  getChanges: (model: Model) => Changes<Model>,
+): Promise<void> {
+  const snapshot = await reference.get();
+  const model = snapshot.data();
+  if (model !== undefined) {
+    updateIfUnchanged(batch, snapshot, getChanges(model));
+  }
+}
