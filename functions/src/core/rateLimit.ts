@@ -1,5 +1,15 @@
-import { ApiError, type ErrorCode, HOUR_MS, MINUTE_MS } from '@corsia/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import {
+  ApiError,
+  type ErrorCode,
+  HOUR_MS,
+  MINUTE_MS,
+  type RateLimitCounter,
+} from '@corsia/domain';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
+} from 'firebase-admin/firestore';
 
 import type { ServerContext } from './context';
 import { computeKeyedHash } from './signing';
@@ -10,37 +20,50 @@ export interface HourlyLimit {
   errorCode: ErrorCode;
 }
 
-/**
- * Counts one request of `subject` in the current clock hour, and refuses it past the limit. The
- * increment precedes the read, so parallel requests cannot exceed the limit and take no lock.
- */
-export async function consumeHourlyLimit(
+/** The counter of `subject` for the current clock hour. */
+export function locateCounter(
   { clock, database, settings }: ServerContext,
   limit: HourlyLimit,
   subject: string,
-): Promise<void> {
-  const nowMs = clock.getNowMs();
-  const expiresAt = (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
+): { reference: DocumentReference<RateLimitCounter>; expiresAt: number } {
+  const expiresAt = (Math.floor(clock.getNowMs() / HOUR_MS) + 1) * HOUR_MS;
   const counterId = computeKeyedHash(
     settings.signingSecret,
     `rate-limit:${limit.name}:${subject}:${expiresAt}`,
   );
-  const reference = database.getReference('rateLimits', counterId);
+  return {
+    reference: database.getReference('rateLimits', counterId),
+    expiresAt,
+  };
+}
 
+/**
+ * Counts one request of `subject`, and refuses it past the limit. The increment precedes the read,
+ * so parallel requests cannot exceed the limit and take no lock. Resolves to the counter.
+ */
+export async function consumeHourlyLimit(
+  context: ServerContext,
+  limit: HourlyLimit,
+  subject: string,
+): Promise<DocumentSnapshot<RateLimitCounter>> {
+  const { reference, expiresAt } = locateCounter(context, limit, subject);
   await reference.set(
     { requestCount: FieldValue.increment(1), expiresAt },
     { merge: true },
   );
-  const requestCount = (await reference.get()).data()?.requestCount ?? 0;
+  const snapshot = await reference.get();
 
-  if (requestCount > limit.maxRequestCount) {
+  if ((snapshot.data()?.requestCount ?? 0) > limit.maxRequestCount) {
     throw new ApiError(
       limit.errorCode,
       `${limit.name} allows ${limit.maxRequestCount} requests an hour`,
       {
         limit: limit.maxRequestCount,
-        retryMinutes: Math.ceil((expiresAt - nowMs) / MINUTE_MS),
+        retryMinutes: Math.ceil(
+          (expiresAt - context.clock.getNowMs()) / MINUTE_MS,
+        ),
       },
     );
   }
+  return snapshot;
 }

@@ -10,7 +10,8 @@ import {
 } from '@corsia/domain';
 
 import type { PublicContext } from '../../core/context';
-import { consumeHourlyLimit, type HourlyLimit } from '../../core/rateLimit';
+import type { HourlyLimit } from '../../core/rateLimit';
+import { saveWithinHourlyLimit } from '../../core/saveWithinHourlyLimit';
 import { resolveSearch } from '../addresses/resolveSearch';
 
 const QUOTE_LIMIT: HourlyLimit = {
@@ -24,10 +25,7 @@ export async function createQuote(
   input: TransferSearch,
 ): Promise<QuoteOutcome> {
   const { clientAddress, clock, database, settings, userId } = context;
-  const [{ search, groupReason }] = await Promise.all([
-    resolveSearch(input),
-    consumeHourlyLimit(context, QUOTE_LIMIT, userId ?? clientAddress),
-  ]);
+  const { search, groupReason } = await resolveSearch(input);
   const nowMs = clock.getNowMs();
   const { trip, pickupAt } = planTrip(search, settings.seller.phone);
   assertPickupInBookingWindow(pickupAt, nowMs);
@@ -47,6 +45,9 @@ export async function createQuote(
     bookingId: null,
     groupRequestId: null,
   };
-  await reference.create(quote);
+  await saveWithinHourlyLimit(context, QUOTE_LIMIT, userId ?? clientAddress, {
+    reference,
+    model: quote,
+  });
   return { kind: 'quote', quote };
 }
