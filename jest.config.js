@@ -4,7 +4,7 @@ const nodeProject = {
   testEnvironment: 'node',
   transform: {
     '\\.ttf$': '<rootDir>/test/fontTransformer.js',
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -15,6 +15,8 @@ const nodeProject = {
       },
     ],
   },
+  // These packages ship only as ES modules.
+  transformIgnorePatterns: ['node_modules/(?!(geokdbush|kdbush|tinyqueue)/)'],
 };
 
 const appProject = {

@@ -1,4 +1,4 @@
-import { isPointInPolygon } from 'geolib';
+import isPointInPolygon from 'point-in-polygon';
 
 import { calculateGreatCircleKm, type Coordinates } from '../geo';
 
@@ -14,5 +14,5 @@ export function isInsideCircle(point: Coordinates, circle: Circle): boolean {
 }
 
 export function isInsidePolygon(point: Coordinates, polygon: Polygon): boolean {
-  return isPointInPolygon(point, polygon);
+  return isPointInPolygon([point.lng, point.lat], polygon);
 }

@@ -1,4 +1,6 @@
 import type { Circle, Coordinates, Polygon } from '@corsia/domain';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
 
 import { NOTABLE_TOWNS, type NotableTown } from './notableTowns';
 
@@ -10,6 +12,8 @@ export interface Town extends Circle, NotableTown {
 
 export interface Geography {
   towns: Town[];
+  /** A spatial index whose ids are indexes of `towns`. */
+  townIndex: KDBush;
   italy: Polygon[];
   neighbours: Polygon[];
 }
@@ -26,22 +30,30 @@ const ORDINARY_TOWN: NotableTown = { rank: 1, radiusKm: 0, aliases: [] };
 
 let geography: Promise<Geography> | undefined;
 
+function buildTownIndex(towns: Town[]): KDBush {
+  const townIndex = new KDBush(towns.length);
+  towns.forEach(({ lng, lat }) => townIndex.add(lng, lat));
+  return townIndex.finish();
+}
+
 async function readGeography(): Promise<Geography> {
-  const [{ default: towns }, { default: borders }] = await Promise.all([
+  const [{ default: townData }, { default: borders }] = await Promise.all([
     import('./data/towns.json'),
     import('./data/borders.json'),
   ]);
+  const towns = (townData.rows as TownRow[]).map(
+    ([name, province, region, lat, lng]) => ({
+      name,
+      province,
+      region,
+      lat,
+      lng,
+      ...(NOTABLE_TOWNS[`${name} ${province}`] ?? ORDINARY_TOWN),
+    }),
+  );
   return {
-    towns: (towns.rows as TownRow[]).map(
-      ([name, province, region, lat, lng]) => ({
-        name,
-        province,
-        region,
-        lat,
-        lng,
-        ...(NOTABLE_TOWNS[`${name} ${province}`] ?? ORDINARY_TOWN),
-      }),
-    ),
+    towns,
+    townIndex: buildTownIndex(towns),
     italy: borders.italy as Polygon[],
     neighbours: borders.neighbours as Polygon[],
   };
@@ -52,16 +64,15 @@ export function loadGeography(): Promise<Geography> {
   return (geography ??= readGeography());
 }
 
-/** Compares on a flat projection, which ranks nearby points correctly at a fraction of the cost. */
 export function findNearestTown(
-  { towns }: Geography,
-  point: Coordinates,
+  { towns, townIndex }: Geography,
+  { lat, lng }: Coordinates,
 ): Town {
-  const longitudeScale = Math.cos((point.lat * Math.PI) / 180);
-  const measureOffset = (town: Town): number =>
-    (town.lat - point.lat) ** 2 +
-    ((town.lng - point.lng) * longitudeScale) ** 2;
-  return towns.reduce((nearest, town) =>
-    measureOffset(town) < measureOffset(nearest) ? town : nearest,
+  const [nearestTown] = around(townIndex, lng, lat, 1).map(
+    index => towns[index],
   );
+  if (!nearestTown) {
+    throw new Error('towns must not be empty');
+  }
+  return nearestTown;
 }

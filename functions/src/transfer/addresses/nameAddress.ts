@@ -68,6 +68,7 @@ function isLabelConsistent({ towns }: Geography, address: Address): boolean {
     ) ||
     towns.some(
       town =>
+        address.label.endsWith(town.name) &&
         composeAddressLabel(street, town.name) === address.label &&
         calculateGreatCircleKm(address, town) <=
           Math.max(town.radiusKm, TOWN_TOLERANCE_KM),
