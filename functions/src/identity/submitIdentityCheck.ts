@@ -4,13 +4,13 @@ import {
   type IdentityCheck,
   type IdentityPhotoKind,
   isIdentityVerified,
-  isProfileComplete,
   type OperationResult,
   type ParsedInput,
   type User,
 } from '@corsia/domain';
 import { logger } from 'firebase-functions/logger';
 
+import { assertProfileComplete } from '../account/customerContact';
 import type { CustomerContext } from '../core/context';
 import { encodeChanges, requireData } from '../core/database';
 import { redactError } from '../core/redactError';
@@ -31,12 +31,7 @@ function buildCheck(
   photos: Photos,
   nowMs: number,
 ): IdentityCheck {
-  if (!isProfileComplete(user)) {
-    throw new ApiError(
-      'profile_incomplete',
-      `user ${user.id} has no name to compare with the document`,
-    );
-  }
+  assertProfileComplete(user);
   if (hasPendingIdentityCheck(user)) {
     throw new ApiError(
       'identity_check_pending',

@@ -6,6 +6,10 @@ import {
   type SubscriptionRequest,
 } from '@corsia/domain';
 
+import {
+  assertProfileComplete,
+  copyCustomerContact,
+} from '../account/customerContact';
 import type { CustomerContext } from '../core/context';
 import { createIfAbsent } from '../core/createIfAbsent';
 import { requireData } from '../core/database';
@@ -22,6 +26,7 @@ export async function submitSubscriptionRequest(
   { requestId, ...terms }: ParsedInput<'submitSubscriptionRequest'>,
 ): Promise<SubscriptionRequest> {
   const { clock, database, user } = context;
+  assertProfileComplete(user);
   const nowMs = clock.getNowMs();
   const startMonths = listStartMonths(nowMs);
   if (!startMonths.includes(terms.startMonth)) {
@@ -32,7 +37,6 @@ export async function submitSubscriptionRequest(
   }
   await consumeHourlyLimit(context, SUBSCRIPTION_REQUEST_LIMIT, user.id);
 
-  const { firstName, lastName, email, phone } = user;
   const reference = database.getReference(
     'subscriptionRequests',
     `${user.id}_${requestId}`,
@@ -41,7 +45,7 @@ export async function submitSubscriptionRequest(
     ...terms,
     id: reference.id,
     userId: user.id,
-    customer: { firstName, lastName, email, phone },
+    customer: copyCustomerContact(user),
     monthlyFeeCents: calculateMonthlyFee(terms),
     quoteCount: 0,
     status: 'requested',

@@ -40,6 +40,14 @@ describe('submitSubscriptionRequest', () => {
     ]);
   });
 
+  test('refuses a customer who has given no phone', async () => {
+    await backend.saveCustomer({ phone: '' });
+
+    await expect(submitRequest()).rejects.toMatchObject({
+      code: 'profile_incomplete',
+    });
+  });
+
   test('stores one request for a repeated requestId', async () => {
     await Promise.all([submitRequest(), submitRequest()]);
 

@@ -91,6 +91,14 @@ describe('group requests', () => {
 
   beforeEach(() => backend.saveCustomer());
 
+  test('a customer who has given no phone is refused', async () => {
+    await backend.saveCustomer({ phone: '' });
+
+    await expect(submitRequest()).rejects.toMatchObject({
+      code: 'profile_incomplete',
+    });
+  });
+
   test('a repeated submission stores one request', async () => {
     await submitRequest();
     await submitRequest();

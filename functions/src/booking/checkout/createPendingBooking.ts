@@ -5,6 +5,7 @@ import {
   PAYMENT_WINDOW_MINUTES,
 } from '@corsia/domain';
 
+import { copyCustomerContact } from '../../account/customerContact';
 import { createCustomerOrigin } from '../state/transitions';
 import type { CheckoutScope, TripFields } from './checkoutScope';
 
@@ -22,13 +23,12 @@ export function createPendingBooking(
     | 'pointsRedeemed'
   >,
 ): Booking {
-  const { firstName, lastName, email, phone } = user;
   return {
     ...trip,
     ...details,
     id: bookingId,
     userId: user.id,
-    customer: { firstName, lastName, email, phone },
+    customer: copyCustomerContact(user),
     status: 'pending_payment',
     statusHistory: [
       { ...createCustomerOrigin(nowMs), status: 'pending_payment' },

@@ -2,10 +2,10 @@ import {
   ApiError,
   type Booking,
   type Checkout,
-  isProfileComplete,
   MAX_PENDING_BOOKING_COUNT,
 } from '@corsia/domain';
 
+import { assertProfileComplete } from '../../account/customerContact';
 import { readDiscountCode } from '../../club/discountCodes';
 import { updateIfUnchanged } from '../../core/conditionalWrites';
 import type { CustomerContext } from '../../core/context';
@@ -110,12 +110,7 @@ export async function insertBooking(
   );
   const userSnapshot = await database.readDocument('users', context.user.id);
   const user = requireData(userSnapshot);
-  if (!isProfileComplete(user)) {
-    throw new ApiError(
-      'profile_incomplete',
-      `user ${user.id} has no name or phone`,
-    );
-  }
+  assertProfileComplete(user);
 
   const batch = database.firestore.batch();
   const nowMs = context.clock.getNowMs();

@@ -6,6 +6,10 @@ import {
   planTrip,
 } from '@corsia/domain';
 
+import {
+  assertProfileComplete,
+  copyCustomerContact,
+} from '../../account/customerContact';
 import type { CustomerContext } from '../../core/context';
 import { createIfAbsent } from '../../core/createIfAbsent';
 import { requireData } from '../../core/database';
@@ -23,6 +27,7 @@ export async function submitGroupRequest(
   input: ParsedInput<'submitGroupRequest'>,
 ): Promise<GroupRequest> {
   const { clock, database, settings, user } = context;
+  assertProfileComplete(user);
   const { search, groupReason } = await resolveSearch(input.search);
   if (!groupReason) {
     throw new ApiError(
@@ -36,11 +41,10 @@ export async function submitGroupRequest(
   assertPickupInBookingWindow(pickupAt, nowMs);
   await consumeHourlyLimit(context, GROUP_REQUEST_LIMIT, user.id);
 
-  const { firstName, lastName, email, phone } = user;
   const request: GroupRequest = {
     id: `${user.id}_${input.requestId}`,
     userId: user.id,
-    customer: { firstName, lastName, email, phone },
+    customer: copyCustomerContact(user),
     reason: groupReason,
     search,
     trip,
