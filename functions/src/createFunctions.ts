@@ -100,8 +100,7 @@ export function createFunctions(
   }
 
   functions.onBookingWritten = onDocumentWritten(
-    // Rendering PDFs can exceed the default 256 MiB.
-    { region, document: 'bookings/{bookingId}', retry: true, memory: '512MiB' },
+    { region, document: 'bookings/{bookingId}', retry: true },
     async event => {
       const previous = readBooking(event.data?.before);
       const current = readBooking(event.data?.after);

@@ -83,8 +83,12 @@ const seller = {
     /^[A-Z]{2}$/,
     'Two capital letters, such as MI',
   ),
-  email: defineString('SELLER_EMAIL'),
-  phone: defineString('SELLER_PHONE', { description: 'In E.164 format' }),
+  email: defineValidatedString('SELLER_EMAIL', /^\S+@\S+$/, 'An email address'),
+  phone: defineValidatedString(
+    'SELLER_PHONE',
+    /^\+\d{8,15}$/,
+    'In E.164 format, such as +390212345678',
+  ),
 };
 
 function readSettings(): Settings {
@@ -128,7 +132,7 @@ function createDependencies(): Dependencies {
 }
 
 initializeApp();
-// Rendering PDFs in parallel exceeds the default memory of 256 MiB.
+// One instance serves up to 80 requests at once, and each can hold a photo or a PDF.
 setGlobalOptions({ memory: '512MiB', secrets: Object.values(secrets) });
 
 export = createFunctions(createDependencies);
