@@ -8,12 +8,12 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function assertEmulatorsInstalled(): void {
   if (!which.sync('firebase', { nothrow: true })) {
     throw new Error(
-      'firebase is not on PATH. Install the Firebase CLI, version 14 or later.',
+      'firebase is not on PATH. Install the Firebase CLI, version 14.',
     );
   }
   if (!which.sync('java', { nothrow: true })) {
     throw new Error(
-      'java is not on PATH. The Firestore emulator needs Java, version 21 or later.',
+      'java is not on PATH. The Firestore emulator needs Java, version 17 or later.',
     );
   }
 }
