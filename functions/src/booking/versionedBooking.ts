@@ -1,7 +1,6 @@
 import type { Booking } from '@corsia/domain';
 import type {
   DocumentSnapshot,
-  QueryDocumentSnapshot,
   Timestamp,
   WriteBatch,
 } from 'firebase-admin/firestore';
@@ -18,11 +17,11 @@ export function requireVersionedBooking(
   snapshot: DocumentSnapshot<Booking>,
 ): VersionedBooking {
   const booking = requireData(snapshot);
-  // A document that exists has an update time.
-  return {
-    booking,
-    updateTime: (snapshot as QueryDocumentSnapshot).updateTime,
-  };
+  const { updateTime } = snapshot;
+  if (!updateTime) {
+    throw new Error(`booking ${booking.id} has no updateTime`);
+  }
+  return { booking, updateTime };
 }
 
 /** The write of `booking` must be the last of `batch`. */

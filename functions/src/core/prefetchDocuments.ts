@@ -17,12 +17,14 @@ export async function prefetchDocuments(
   );
   return {
     ...database,
-    readDocument: async (name, id) => {
+    readDocument: (name, id) => {
       const prefetched = snapshots.find(
         ({ ref }) => ref.path === `${name}/${id}`,
       );
       // `getAll` applies the converter of each reference, but its type allows only one model.
-      return (prefetched as never) ?? database.readDocument(name, id);
+      return prefetched
+        ? Promise.resolve(prefetched as never)
+        : database.readDocument(name, id);
     },
   };
 }

@@ -135,6 +135,15 @@ test('refuses a fourth booking that waits for payment', async () => {
   });
 });
 
+test('no longer counts a cancelled booking towards the limit', async () => {
+  const unpaid = await driver.bookTransfer({ payment: NEW_CARD });
+  await driver.bookTransfer({ payment: NEW_CARD });
+  await driver.bookTransfer({ payment: NEW_CARD });
+  await driver.submitCancellation(unpaid);
+
+  expect(await driver.bookRental()).toMatchObject({ status: 'confirmed' });
+});
+
 describe('a repeated request', () => {
   const requestId = 'request-0001';
 

@@ -12,10 +12,11 @@ beforeEach(async () => {
   await driver.updateCustomer({ pointsBalance: 1_000 });
 });
 
-function bookWithVoucher(voucher) {
+function bookWithVoucher(voucher, overrides) {
   return driver.bookTransfer({
     discountCode: voucher.id,
     expectedPayableCents: 11_000,
+    ...overrides,
   });
 }
 
@@ -56,6 +57,14 @@ describe('a voucher', () => {
     expect(
       await listOutcomes([bookWithVoucher(voucher), bookWithVoucher(voucher)]),
     ).toEqual(['discount_code_used', 'fulfilled']);
+  });
+
+  test('does not refuse the repeated request that used it', async () => {
+    const voucher = await redeemReward(backend);
+    const overrides = { requestId: 'request-0001' };
+    const booking = await bookWithVoucher(voucher, overrides);
+
+    expect(await bookWithVoucher(voucher, overrides)).toEqual(booking);
   });
 
   test('is unknown to another customer', async () => {

@@ -32,7 +32,7 @@ function createTestDependencies(sentEmails) {
     flightProvider: { getStatus: jest.fn(async () => null) },
     identityService: {
       startVerification: jest.fn(async () => undefined),
-      getStatus: jest.fn(async () => 'pending'),
+      getStatus: jest.fn(async () => ({ status: 'pending' })),
     },
     mailer: { sendEmail: jest.fn(async email => void sentEmails.push(email)) },
     paymentProvider: createFakePaymentProvider({ clock }),
