@@ -72,6 +72,16 @@ describe('an Italian transfer contract', () => {
   });
 });
 
+test('draws a decomposed name with precomposed letters', async () => {
+  const booking = buildTransferBooking(
+    createNameOverrides('Lucía'.normalize('NFD'), 'Rossi'),
+  );
+
+  expect(readPdfText(await renderContractPdf(booking, seller))).toContain(
+    'Lucía Rossi',
+  );
+});
+
 test('renders the same bytes for the same booking', async () => {
   const first = await renderContractPdf(buildTransferBooking(), seller);
   const second = await renderContractPdf(buildTransferBooking(), seller);

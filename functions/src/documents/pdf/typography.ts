@@ -50,9 +50,10 @@ const UNSUPPORTED_TEXT =
 function prepareText(pdf: Pdf, { text, style }: TextRun): string {
   const { font, size, color } = TEXT_STYLES[style];
   pdf.font(font).fontSize(size).fillColor(color);
-  const supportedText = text.replace(UNSUPPORTED_TEXT, match =>
-    unidecode(match),
-  );
+  // The fonts draw a precomposed letter, and do not compose one from its parts.
+  const supportedText = text
+    .normalize('NFC')
+    .replace(UNSUPPORTED_TEXT, match => unidecode(match));
   return style === 'overline' ? supportedText.toUpperCase() : supportedText;
 }
 
