@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS, parseRomeTime } from '@corsia/domain';
+import { WriteBatch } from 'firebase-admin/firestore';
 
+import { updateFlight } from '../../../functions/src/transfer/flights/updateFlight';
 import { buildTransferBooking } from '../../factories/booking';
 import { NOW_MS } from '../../factories/time';
 import { setUpTestBackend } from '../support/testBackend';
@@ -76,6 +78,23 @@ describe('after a cancelled flight', () => {
     const changedBooking = await changeTime(NEW_FLIGHT);
 
     expect(await changeTime(NEW_FLIGHT)).toEqual(changedBooking);
+  });
+
+  test('reports a cancellation of the new flight that arrives just before the commit', async () => {
+    jest
+      .spyOn(WriteBatch.prototype, 'commit')
+      .mockImplementationOnce(async function () {
+        await updateFlight(backend.context, {
+          id: 'LH232_2027-01-12',
+          status: 'cancelled',
+        });
+        return this.commit();
+      });
+
+    expect(await changeTime(NEW_FLIGHT)).toMatchObject({
+      isFlightCancelled: true,
+      trip: { flightId: 'LH232_2027-01-12' },
+    });
   });
 
   test('refuses the cancelled flight itself', async () => {

@@ -39,6 +39,15 @@ describe('createQuote', () => {
     ).toEqual({ kind: 'group_request', reason: 'large_group' });
   });
 
+  test('counts no request that gets no quote', async () => {
+    await backend.callAsGuest(
+      'createQuote',
+      buildTransferSearch({ passengers: 20 }),
+    );
+
+    expect(await backend.listAll('rateLimits')).toEqual([]);
+  });
+
   test('refuses the 301st quote of an hour, and names the limit', async () => {
     await backend.callAsGuest('createQuote', buildTransferSearch());
     const [counter] = await backend.listAll('rateLimits');

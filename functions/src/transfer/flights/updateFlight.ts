@@ -1,22 +1,23 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
-  type Booking,
   calculatePickupAfterLanding,
   type Flight,
   getExpectedArrival,
   isFollowingFlight,
+  type TransferBooking,
 } from '@corsia/domain';
 
-import { changeBooking } from '../../booking/changeBooking';
 import type { ServerContext } from '../../core/context';
 import { listDocuments } from '../../core/database';
+import { changeTransferBooking } from '../changeTransferBooking';
 
 /** The price and the free-cancellation deadline never follow a flight. */
-function followFlight(booking: Booking, flight: Flight): Booking {
-  if (
-    booking.type === 'rental' ||
-    booking.trip.flightId !== flight.id ||
-    !booking.isActive
-  ) {
+export function followFlight(
+  booking: TransferBooking,
+  flight: Flight,
+): TransferBooking {
+  if (booking.trip.flightId !== flight.id || !booking.isActive) {
     return booking;
   }
   if (flight.status === 'cancelled') {
@@ -44,9 +45,16 @@ export async function updateFlight(
       .where('trip.flightId', '==', flight.id)
       .where('isActive', '==', true),
   );
+  const outdatedBookings = bookings.filter(
+    booking =>
+      booking.type !== 'rental' &&
+      !isDeepStrictEqual(booking, followFlight(booking, flight)),
+  );
   await Promise.all(
-    bookings.map(({ id }) =>
-      changeBooking(context, id, booking => followFlight(booking, flight)),
+    outdatedBookings.map(({ id }) =>
+      changeTransferBooking(context, id, booking =>
+        followFlight(booking, flight),
+      ),
     ),
   );
 }
