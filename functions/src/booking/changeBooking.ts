@@ -5,6 +5,7 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { addClubWrites } from '../club/addClubWrites';
 import {
+  commitBatch,
   isWriteConflict,
   retryOnConflict,
   updateIfPresent,
@@ -14,7 +15,6 @@ import { type Database, encodeChanges } from '../core/database';
 import { addInventoryWrites } from './addInventoryWrites';
 import { deriveBooking } from './state/deriveBooking';
 import {
-  commitBooking,
   requireVersionedBooking,
   type VersionedBooking,
 } from './versionedBooking';
@@ -107,7 +107,7 @@ async function commitChange(
     encodeChanges(pickChangedFields(previous, revised)),
     { lastUpdateTime: updateTime },
   );
-  return commitBooking(batch, revised);
+  return { booking: revised, updateTime: await commitBatch(batch) };
 }
 
 /** Applies `change` to the latest booking, atomically with its effects on inventory, points, codes and the quote. */

@@ -1,7 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
+
 import {
   type DocumentReference,
   type DocumentSnapshot,
   GrpcStatus,
+  type Timestamp,
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
@@ -11,8 +14,8 @@ import { type Changes, encodeChanges } from './database';
 // document has changed since. Unlike `runTransaction`, a batch returns the version that it wrote, so
 // a following write needs no read.
 
-/** Each conflict means that another request committed, so this many can contend for a document. */
 const MAX_ATTEMPT_COUNT = 30;
+const RETRY_DELAY_STEP_MS = 20;
 
 const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ALREADY_EXISTS,
@@ -37,16 +40,42 @@ export async function retryOnConflict<Result>(
         throw error;
       }
     }
+    // A random delay keeps many contenders from colliding again.
+    await setTimeout(Math.random() * attemptNumber * RETRY_DELAY_STEP_MS);
   }
+}
+
+/** The SDK treats an undefined `lastUpdateTime` as no precondition at all. */
+export function requireUpdateTime<Model>({
+  ref,
+  updateTime,
+}: DocumentSnapshot<Model>): Timestamp {
+  if (!updateTime) {
+    throw new Error(
+      `document ${ref.path} has no updateTime, because it does not exist`,
+    );
+  }
+  return updateTime;
 }
 
 /** `batch` must have no earlier write to the document, which would itself fail the precondition. */
 export function updateIfUnchanged<Model>(
   batch: WriteBatch,
-  { ref, updateTime }: DocumentSnapshot<Model>,
+  snapshot: DocumentSnapshot<Model>,
   changes: Changes<Model>,
 ): void {
-  batch.update(ref, encodeChanges(changes), { lastUpdateTime: updateTime });
+  batch.update(snapshot.ref, encodeChanges(changes), {
+    lastUpdateTime: requireUpdateTime(snapshot),
+  });
+}
+
+/** Commits `batch`, and resolves to the new version of the document that it wrote last. */
+export async function commitBatch(batch: WriteBatch): Promise<Timestamp> {
+  const lastResult = (await batch.commit()).at(-1);
+  if (!lastResult) {
+    throw new Error('batch must have at least one write');
+  }
+  return lastResult.writeTime;
 }
 
 /** Reads the document and adds its conditional update to `batch`, unless it has been deleted. */

@@ -1,6 +1,10 @@
 import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
-import { isWriteConflict } from './conditionalWrites';
+import {
+  commitBatch,
+  isWriteConflict,
+  requireUpdateTime,
+} from './conditionalWrites';
 import type { ServerContext } from './context';
 import { requireData } from './database';
 import {
@@ -11,7 +15,7 @@ import {
 
 interface CounterVersion {
   requestCount: number;
-  updateTime: Timestamp | undefined;
+  updateTime: Timestamp;
 }
 
 interface NewDocument<Model> {
@@ -46,6 +50,7 @@ async function commitWithKnownCounter<Model>(
   }
 
   const batch = context.database.firestore.batch();
+  batch.set(document.reference, document.model);
   if (known) {
     batch.update(
       reference,
@@ -55,13 +60,12 @@ async function commitWithKnownCounter<Model>(
   } else {
     batch.create(reference, { id: reference.id, requestCount, expiresAt });
   }
-  batch.set(document.reference, document.model);
 
   try {
-    const [counterResult] = await batch.commit();
+    const updateTime = await commitBatch(batch);
     storeKnownCounter(reference.id, {
       requestCount,
-      updateTime: counterResult?.writeTime,
+      updateTime,
     });
     return true;
   } catch (error) {
@@ -88,7 +92,7 @@ export async function saveWithinHourlyLimit<Model>(
   const counter = await consumeHourlyLimit(context, limit, subject);
   storeKnownCounter(counter.id, {
     requestCount: requireData(counter).requestCount,
-    updateTime: counter.updateTime,
+    updateTime: requireUpdateTime(counter),
   });
   await document.reference.set(document.model);
 }

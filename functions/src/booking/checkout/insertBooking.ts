@@ -7,7 +7,7 @@ import {
 
 import { assertProfileComplete } from '../../account/customerContact';
 import { readDiscountCode } from '../../club/discountCodes';
-import { updateIfUnchanged } from '../../core/conditionalWrites';
+import { commitBatch, updateIfUnchanged } from '../../core/conditionalWrites';
 import type { CustomerContext } from '../../core/context';
 import { requireData } from '../../core/database';
 import { prefetchDocuments } from '../../core/prefetchDocuments';
@@ -17,7 +17,7 @@ import {
   createCustomerOrigin,
   startPaymentAttempt,
 } from '../state/transitions';
-import { commitBooking, type VersionedBooking } from '../versionedBooking';
+import type { VersionedBooking } from '../versionedBooking';
 import { calculateExpectedDiscount, claimDiscount } from './checkoutDiscount';
 import type { CheckoutScope } from './checkoutScope';
 import { claimQuote } from './claimQuote';
@@ -124,5 +124,5 @@ export async function insertBooking(
     pendingBookingIds,
   });
   batch.create(database.getReference('bookings', bookingId), booking);
-  return commitBooking(batch, booking);
+  return { booking, updateTime: await commitBatch(batch) };
 }
