@@ -27,10 +27,16 @@ export interface User {
   pointsBalance: number;
   lifetimePoints: number;
   tier: Tier;
-  /** Written by each checkout, so that one customer's checkouts run one at a time. */
-  lastCheckoutAt: number | null;
+  /** The bookings that were unpaid at the last checkout, including its own. Absent before the first. */
+  pendingBookingIds?: string[];
   createdAt: number;
 }
+
+/** The copy of a customer's details that a booking or a request keeps. */
+export type CustomerContact = Pick<
+  User,
+  'firstName' | 'lastName' | 'email' | 'phone'
+>;
 
 /** Exists while the Auth user with this id holds the `agent` role. */
 export interface Agent {

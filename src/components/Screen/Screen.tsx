@@ -4,9 +4,8 @@ import {
   KeyboardAvoidingView,
   StatusBar,
   View,
+  type RefreshControlProps,
   type StatusBarStyle,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 
 import { useTheme } from '@/theme';
@@ -23,7 +22,6 @@ interface ScreenProps {
   /** The title of a tab. */
   largeTitle?: string;
   headerRight?: ReactNode;
-  onBack?: () => void;
   /** A custom fixed header, which applies the top inset itself. */
   header?: ReactNode;
   /** A `HeroHeader` that scrolls with the content. Requires `scrollable`. */
@@ -31,10 +29,11 @@ interface ScreenProps {
   /** The content of the fixed bottom bar. */
   footer?: ReactNode;
   scrollable?: boolean;
+  /** From `useRefreshControl`. Requires `scrollable`. */
+  refreshControl?: ReactElement<RefreshControlProps>;
   /** Applies the gutter, the gap between children and the bottom inset. */
   padded?: boolean;
   statusBarStyle?: StatusBarStyle;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -42,14 +41,13 @@ export function Screen({
   title,
   largeTitle,
   headerRight,
-  onBack,
   header,
   hero,
   footer,
   scrollable = true,
+  refreshControl,
   padded = true,
   statusBarStyle,
-  contentStyle,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -65,7 +63,6 @@ export function Screen({
         scrollable ? styles.grow : styles.fill,
         padded && styles.padded,
         padded && !hasFooter && { marginBottom: bottomInset },
-        contentStyle,
       ]}
     >
       {children}
@@ -88,14 +85,16 @@ export function Screen({
         />
       )}
       {title !== undefined && (
-        <ScreenHeader title={title} right={headerRight} onBack={onBack} />
+        <ScreenHeader title={title} right={headerRight} />
       )}
       {largeTitle !== undefined && (
         <LargeTitleHeader title={largeTitle} right={headerRight} />
       )}
       {header}
       {scrollable ? (
-        <ScreenScrollView hero={hero}>{content}</ScreenScrollView>
+        <ScreenScrollView hero={hero} refreshControl={refreshControl}>
+          {content}
+        </ScreenScrollView>
       ) : (
         content
       )}

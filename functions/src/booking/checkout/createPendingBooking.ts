@@ -5,8 +5,9 @@ import {
   PAYMENT_WINDOW_MINUTES,
 } from '@corsia/domain';
 
+import { copyCustomerContact } from '../../account/customerContact';
 import { createCustomerOrigin } from '../state/transitions';
-import type { CheckoutScope, TripFields } from './preparedTrip';
+import type { CheckoutScope, TripFields } from './checkoutScope';
 
 /** A booking in `pending_payment` that has no payment attempt yet. */
 export function createPendingBooking(
@@ -22,13 +23,12 @@ export function createPendingBooking(
     | 'pointsRedeemed'
   >,
 ): Booking {
-  const { firstName, lastName, email, phone } = user;
   return {
     ...trip,
     ...details,
     id: bookingId,
     userId: user.id,
-    customer: { firstName, lastName, email, phone },
+    customer: copyCustomerContact(user),
     status: 'pending_payment',
     statusHistory: [
       { ...createCustomerOrigin(nowMs), status: 'pending_payment' },

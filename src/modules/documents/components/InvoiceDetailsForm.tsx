@@ -1,4 +1,10 @@
-import { invoiceDetailsSchema, type User } from '@corsia/domain';
+import {
+  BUYER_TYPES,
+  createInvoiceDetailsValues,
+  formatFullName,
+  invoiceDetailsSchema,
+  type User,
+} from '@corsia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { type ReactElement, useEffect } from 'react';
@@ -6,6 +12,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DiscardGuard,
+  RequestError,
   Screen,
   SegmentedControl,
   showToast,
@@ -13,21 +21,16 @@ import {
 } from '@/components';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useOperation } from '@/hooks/useOperation';
-import { DiscardGuard } from '@/modules/auth/components/DiscardGuard';
-import { RequestError } from '@/modules/auth/components/RequestError';
 
-import { getInitialValues } from '../invoiceDetailsForm';
 import { CountryField } from './CountryField';
 import { InvoiceDetailsFields } from './InvoiceDetailsFields';
-
-const BUYER_TYPES = ['private', 'business'] as const;
 
 export function InvoiceDetailsForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const navigation = useNavigation();
   const save = useOperation('saveInvoiceDetails');
   const form = useFormik({
-    initialValues: getInitialValues(user.invoiceDetails),
+    initialValues: createInvoiceDetailsValues(user.invoiceDetails),
     validate: useFormValidator(invoiceDetailsSchema),
     onSubmit: (values, { setSubmitting }) =>
       save.mutate(values, { onSettled: () => setSubmitting(false) }),
@@ -67,7 +70,7 @@ export function InvoiceDetailsForm({ user }: { user: User }): ReactElement {
         />
         <Text variant="caption" color="textSecondary">
           {t(`details.introductions.${buyerType}`, {
-            name: `${user.firstName} ${user.lastName}`,
+            name: formatFullName(user),
           })}
         </Text>
         <CountryField

@@ -1,6 +1,7 @@
 import {
   MAX_GROUP_LUGGAGE,
   MAX_GROUP_PASSENGERS,
+  MAX_INSTANT_QUOTE_LUGGAGE,
   MAX_INSTANT_QUOTE_PASSENGERS,
   type TransferMode,
 } from '@corsia/domain';
@@ -14,6 +15,7 @@ import {
   FormColumns,
   FormRow,
   IconButton,
+  RequestNotice,
   Stepper,
 } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -25,7 +27,6 @@ import { AirportFields } from './form/AirportFields';
 import { GroupFields } from './form/GroupFields';
 import { ScheduleFields } from './form/ScheduleFields';
 import { VehicleClassField } from './form/VehicleClassField';
-import { RequestNotice } from './RequestNotice';
 
 export function TransferForm({ mode }: { mode: TransferMode }): ReactElement {
   const { t } = useTranslation('transfer');
@@ -40,7 +41,7 @@ export function TransferForm({ mode }: { mode: TransferMode }): ReactElement {
     <FormCard
       footer={
         <>
-          <RequestNotice errorMessage={form.requestError} />
+          <RequestNotice error={form.requestError} />
           <Button
             label={t(
               values.passengers > MAX_INSTANT_QUOTE_PASSENGERS
@@ -101,7 +102,7 @@ export function TransferForm({ mode }: { mode: TransferMode }): ReactElement {
           label={t('form.luggage')}
           value={values.luggage}
           min={0}
-          max={isMinibus ? MAX_GROUP_LUGGAGE : MAX_INSTANT_QUOTE_PASSENGERS}
+          max={isMinibus ? MAX_GROUP_LUGGAGE : MAX_INSTANT_QUOTE_LUGGAGE}
           onChange={luggage => updateDraft({ luggage })}
         />
       </FormColumns>

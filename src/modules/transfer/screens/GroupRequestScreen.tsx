@@ -4,6 +4,7 @@ import {
   GROUP_QUOTE_VALIDITY_HOURS,
   type GroupRequestReason,
   isAirportArrival,
+  isProfileComplete,
   MAX_INSTANT_QUOTE_PASSENGERS,
   transferOperations,
 } from '@corsia/domain';
@@ -18,12 +19,13 @@ import {
   Icon,
   IconLabel,
   type IconName,
+  RequestNotice,
   RouteStops,
   Screen,
   Text,
   TextField,
 } from '@/components';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormValidator } from '@/hooks/useFormValidator';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -37,7 +39,6 @@ import {
   transferFormActions,
 } from '@/store/transferForm.slice';
 
-import { RequestNotice } from '../components/RequestNotice';
 import { usePartySummary } from '../hooks/usePartySummary';
 
 const REASON_ICONS: Record<GroupRequestReason, IconName> = {
@@ -54,10 +55,10 @@ export function GroupRequestScreen({
   const { search, reason } = route.params;
   const { t } = useTranslation(['transfer', 'common']);
   const { formatDateTime } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isSignedIn = useUserId() !== null;
+  const user = useCurrentUser().data;
   const partySummary = usePartySummary(search);
   const note = useAppSelector(selectTransferDraft).groupRequestNote;
   const [requestId] = useRequestId();
@@ -73,10 +74,10 @@ export function GroupRequestScreen({
   }
 
   function sendRequest(): void {
-    if (isSignedIn) {
-      submission.mutate(input, { onSuccess: () => setNote('') });
-    } else {
+    if (!isSignedIn || (user && !isProfileComplete(user))) {
       navigation.navigate('SignIn');
+    } else {
+      submission.mutate(input, { onSuccess: () => setNote('') });
     }
   }
 
@@ -110,11 +111,7 @@ export function GroupRequestScreen({
       title={t('group.title')}
       footer={
         <>
-          <RequestNotice
-            errorMessage={
-              submission.error ? getErrorMessage(submission.error) : undefined
-            }
-          />
+          <RequestNotice error={submission.error} />
           <Button
             label={t(isSignedIn ? 'group.send' : 'group.signInToSend')}
             busy={submission.isPending}

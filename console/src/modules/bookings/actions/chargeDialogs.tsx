@@ -2,13 +2,13 @@ import { getOwedCents } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountList, AmountTotal } from '../../../components/AmountList';
 import { createOptions, SelectField } from '../../../forms/fields';
 import { useChargeLabels } from '../useChargeLabels';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 import { ChargeFields, EMPTY_CHARGE, parseCharge } from './ChargeFields';
 
@@ -25,21 +25,16 @@ export function LaterChargeDialog(props: ActionDialogProps): ReactElement {
       operation="addLaterCharge"
       initialValues={{ charge: EMPTY_CHARGE }}
       buildInput={({ charge }) => ({
-        ...getTarget(props.booking),
+        ...getBookingTarget(props.booking),
         charge: parseCharge(charge),
       })}
     >
       {({ charge }) => (
         <>
           <ChargeFields name="charge" />
-          <AmountList
-            lines={[
-              {
-                label: t('bookings.actions.addLaterCharge.amount'),
-                amountCents: parseCharge(charge).amountCents,
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t('bookings.actions.addLaterCharge.amount')}
+            amountCents={parseCharge(charge).amountCents}
           />
         </>
       )}
@@ -57,7 +52,7 @@ export function OwedAmountDialog(props: ActionDialogProps): ReactElement {
       {...props}
       operation="settleOwedAmount"
       initialValues={INITIAL_SETTLEMENT}
-      buildInput={values => ({ ...getTarget(booking), ...values })}
+      buildInput={values => ({ ...getBookingTarget(booking), ...values })}
     >
       {({ resolution }) => (
         <>

@@ -2,7 +2,7 @@ import { getRefundableCents, listRefundableCharges } from '@corsia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountTotal } from '../../../components/AmountList';
 import { AmountField, SelectField } from '../../../forms/fields';
 import { parseAmountCents } from '../../../forms/numberText';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -10,7 +10,7 @@ import { useChargeLabels } from '../useChargeLabels';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 
 export function RefundDialog(props: ActionDialogProps): ReactElement {
@@ -43,7 +43,7 @@ export function RefundDialog(props: ActionDialogProps): ReactElement {
       operation="refundCharge"
       initialValues={{ settlementId: charges[0]?.id ?? '', amountCents: '' }}
       buildInput={({ settlementId, amountCents }) => ({
-        ...getTarget(booking),
+        ...getBookingTarget(booking),
         settlementId,
         amountCents: parseAmountCents(amountCents),
       })}
@@ -56,14 +56,9 @@ export function RefundDialog(props: ActionDialogProps): ReactElement {
             options={options}
           />
           <AmountField name="amountCents" label={t('common.amount')} />
-          <AmountList
-            lines={[
-              {
-                label: getTotalLabel(settlementId),
-                amountCents: parseAmountCents(amountCents),
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={getTotalLabel(settlementId)}
+            amountCents={parseAmountCents(amountCents)}
           />
         </>
       )}
@@ -87,7 +82,7 @@ export function ManualRefundDialog(props: ActionDialogProps): ReactElement {
       {...props}
       operation="recordManualRefund"
       initialValues={{ refundId: options[0]?.value ?? '' }}
-      buildInput={values => ({ ...getTarget(props.booking), ...values })}
+      buildInput={values => ({ ...getBookingTarget(props.booking), ...values })}
     >
       {() => (
         <SelectField

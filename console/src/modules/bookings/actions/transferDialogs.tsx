@@ -6,12 +6,12 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountList } from '../../../components/AmountList';
+import { AmountTotal } from '../../../components/AmountList';
 import { FieldGrid, TextField } from '../../../forms/fields';
 import {
   ActionDialog,
   type ActionDialogProps,
-  getTarget,
+  getBookingTarget,
 } from './ActionDialog';
 
 export function DriverDialog(props: ActionDialogProps): ReactElement {
@@ -32,7 +32,7 @@ export function DriverDialog(props: ActionDialogProps): ReactElement {
           : undefined
       }
       initialValues={{ driverFirstName: '', plate: '' }}
-      buildInput={values => ({ ...getTarget(booking), ...values })}
+      buildInput={values => ({ ...getBookingTarget(booking), ...values })}
     >
       {() => (
         <FieldGrid>
@@ -70,18 +70,13 @@ export function RideStepDialog(props: ActionDialogProps): ReactNode {
       operation="advanceRide"
       label={t(`bookings.actions.advanceRide.steps.${status}`)}
       initialValues={{}}
-      buildInput={() => ({ ...getTarget(booking), status })}
+      buildInput={() => ({ ...getBookingTarget(booking), status })}
     >
       {() =>
         status === 'completed' && (
-          <AmountList
-            lines={[
-              {
-                label: t(`bookings.actions.advanceRide.${amountKind}`),
-                amountCents: getPayableCents(booking),
-                isTotal: true,
-              },
-            ]}
+          <AmountTotal
+            label={t(`bookings.actions.advanceRide.${amountKind}`)}
+            amountCents={getPayableCents(booking)}
           />
         )
       }
