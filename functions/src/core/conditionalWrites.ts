@@ -17,15 +17,15 @@ import { type Changes, encodeChanges } from './database';
 const MAX_ATTEMPT_COUNT = 30;
 const RETRY_DELAY_STEP_MS = 20;
 
-const CONFLICT_CODES: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
-
 /** True when a batch wrote nothing, because one of its preconditions failed. */
 export function isWriteConflict(error: unknown): boolean {
-  return CONFLICT_CODES.includes((error as { code?: unknown }).code);
+  // Reading `GrpcStatus` loads gRPC, so it is not read when this module loads.
+  const conflictCodes: unknown[] = [
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.FAILED_PRECONDITION,
+    GrpcStatus.NOT_FOUND,
+  ];
+  return conflictCodes.includes((error as { code?: unknown }).code);
 }
 
 /** `readAndCommit` must read again whatever its batch depends on. */
