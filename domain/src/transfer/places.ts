@@ -36,19 +36,25 @@ const TYPO_OPTIONS: SearchOptions = {
   maxFuzzy: 2,
 };
 
-/** True when `query` is the title or an alias of `place`, ignoring case, accents and separators. */
-export function isExactPlaceName(place: Place, query: string): boolean {
-  const normalizedQuery = normalizeSearchText(query);
-  return [place.title, ...place.aliases].some(
-    name => normalizeSearchText(name) === normalizedQuery,
-  );
+/** Finds the places whose title or alias is the query, ignoring case, accents and separators. The highest rank comes first. */
+export function createExactPlaceSearch(places: readonly Place[]): PlaceSearch {
+  const placesByName = new Map<string, Place[]>();
+  for (const place of [...places].sort(
+    (first, second) => second.rank - first.rank,
+  )) {
+    const names = [place.title, ...place.aliases].map(normalizeSearchText);
+    for (const name of new Set(names)) {
+      placesByName.set(name, [...(placesByName.get(name) ?? []), place]);
+    }
+  }
+  return query => placesByName.get(normalizeSearchText(query)) ?? [];
 }
 
 /**
  * Indexes `places` for search as you type. Every word of a query must match by prefix; typos are
  * tried only when nothing does. Exact names come first.
  */
-export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
+export function createPlaceSearch(places: readonly Place[], searchExactPlaces = createExactPlaceSearch(places)): PlaceSearch {
   const index = new MiniSearch({
     fields: ['names', 'context'],
     tokenize: text => normalizeSearchText(text).split(' '),
@@ -76,10 +82,7 @@ export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
         ? prefixResults
         : index.search(query, TYPO_OPTIONS);
     const matches = results.flatMap(result => places[Number(result.id)] ?? []);
-    const exactMatches = matches
-      .filter(place => isExactPlaceName(place, query))
-      .sort((first, second) => second.rank - first.rank);
-    return [...new Set([...exactMatches, ...matches])];
+    return [...new Set([...searchExactPlaces(query), ...matches])];
   };
 }
 

@@ -2,6 +2,7 @@ import {
   type AddressSuggestion,
   AIRPORTS,
   convertToSuggestion,
+  createExactPlaceSearch,
   createPlaceSearch,
   type Place,
   type PlaceSearch,
@@ -9,7 +10,7 @@ import {
 
 import { loadGeography, type Town } from './geography';
 import { SITES } from './sites';
-import { suggestStreets } from './suggestStreets';
+import { suggestStreets, type TownSearches } from './suggestStreets';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -23,7 +24,11 @@ const STREET_PREFIX = /^(via|viale|vicolo|corso)\s/i;
 const FILLER_WORDS =
   /\b(centro( storico)?|(city )?cent(re|er)|downtown|international|internazionale)\b/gi;
 
-let placeSearch: Promise<PlaceSearch> | undefined;
+interface AddressIndex extends TownSearches {
+  searchPlaces: PlaceSearch;
+}
+
+let addressIndex: Promise<AddressIndex> | undefined;
 
 function convertTownToPlace({
   name,
@@ -44,19 +49,27 @@ function convertTownToPlace({
   };
 }
 
-async function buildPlaceSearch(): Promise<PlaceSearch> {
+function restrictToTowns(searchPlaces: PlaceSearch): PlaceSearch {
+  return query => searchPlaces(query).filter(place => place.kind === 'town');
+}
+
+async function buildAddressIndex(): Promise<AddressIndex> {
   const { towns } = await loadGeography();
-  return createPlaceSearch([
-    ...AIRPORTS,
-    ...SITES,
-    ...towns.map(convertTownToPlace),
-  ]);
+  const places = [...AIRPORTS, ...SITES, ...towns.map(convertTownToPlace)];
+  const searchExactPlaces = createExactPlaceSearch(places);
+  const searchPlaces = createPlaceSearch(places, searchExactPlaces);
+  return {
+    searchPlaces,
+    searchExactTowns: restrictToTowns(searchExactPlaces),
+    searchSimilarTowns: restrictToTowns(searchPlaces),
+  };
 }
 
 export async function suggestAddresses(
   query: string,
 ): Promise<AddressSuggestion[]> {
-  const searchPlaces = await (placeSearch ??= buildPlaceSearch());
+  const { searchPlaces, ...townSearches } = await (addressIndex ??=
+    buildAddressIndex());
   // The province stays for a place, because it tells homonyms apart: `Castro LE`.
   const placeQuery = query.replace(COUNTRY_SUFFIX, '').replace(POSTAL_CODE, '');
   const places = STREET_PREFIX.test(query)
@@ -65,6 +78,6 @@ export async function suggestAddresses(
   const suggestions =
     places.length > 0
       ? places.map(convertToSuggestion)
-      : suggestStreets(searchPlaces, placeQuery.replace(PROVINCE_SUFFIX, ''));
+      : suggestStreets(townSearches, placeQuery.replace(PROVINCE_SUFFIX, ''));
   return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }

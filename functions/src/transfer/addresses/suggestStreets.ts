@@ -3,12 +3,16 @@ import {
   calculateGreatCircleKm,
   composeAddressLabel,
   convertToSuggestion,
-  isExactPlaceName,
   type Place,
   type PlaceSearch,
 } from '@corsia/domain';
 
 import { splitStreetQuery } from './splitStreetQuery';
+
+export interface TownSearches {
+  searchExactTowns: PlaceSearch;
+  searchSimilarTowns: PlaceSearch;
+}
 
 interface StreetMatch {
   street: string;
@@ -19,34 +23,24 @@ interface StreetMatch {
 const PROVINCE_RADIUS_KM = 70;
 const LAST_COMMA_PART = /(^|,)[^,]*$/;
 
-function findSimilarTowns(searchPlaces: PlaceSearch, query: string): Place[] {
-  return searchPlaces(query).filter(place => place.kind === 'town');
-}
-
-function findExactTowns(searchPlaces: PlaceSearch, query: string): Place[] {
-  return findSimilarTowns(searchPlaces, query).filter(town =>
-    isExactPlaceName(town, query),
-  );
-}
-
 function findStreetMatch(
   query: string,
-  findTowns: (townQuery: string) => Place[],
+  searchTowns: PlaceSearch,
 ): StreetMatch | undefined {
   return splitStreetQuery(query)
-    .map(({ street, townQuery }) => ({ street, towns: findTowns(townQuery) }))
+    .map(({ street, townQuery }) => ({ street, towns: searchTowns(townQuery) }))
     .find(({ towns }) => towns.length > 0);
 }
 
 /** In `Via Roma 12, Bellagio, Como`, Como is only the province, and the town ends the street part. */
 function findTownInProvince(
-  searchPlaces: PlaceSearch,
+  searchExactTowns: PlaceSearch,
   { street, towns: capitals }: StreetMatch,
 ): StreetMatch {
   const townQuery = street.slice(street.lastIndexOf(',') + 1);
   return {
     street: street.replace(LAST_COMMA_PART, ''),
-    towns: findExactTowns(searchPlaces, townQuery).filter(town =>
+    towns: searchExactTowns(townQuery).filter(town =>
       capitals.some(
         capital =>
           calculateGreatCircleKm(town.address, capital.address) <=
@@ -76,28 +70,22 @@ function convertToSuggestions({
 
 /** The index has no streets, so a street is kept as typed and placed at the centre of its town. */
 export function suggestStreets(
-  searchPlaces: PlaceSearch,
+  { searchExactTowns, searchSimilarTowns }: TownSearches,
   query: string,
 ): AddressSuggestion[] {
-  const findExactMatch = (text: string): StreetMatch | undefined =>
-    findStreetMatch(text, townQuery => findExactTowns(searchPlaces, townQuery));
   const queryWithoutRegion = query.replace(LAST_COMMA_PART, '');
   // Without a number or a comma, the query is more likely an unknown place than a misspelt town.
   const canBeMisspelt = /[\d,]/.test(query);
 
   const match =
-    findExactMatch(query) ??
+    findStreetMatch(query, searchExactTowns) ??
     (queryWithoutRegion.includes(',')
-      ? findExactMatch(queryWithoutRegion)
+      ? findStreetMatch(queryWithoutRegion, searchExactTowns)
       : undefined) ??
-    (canBeMisspelt
-      ? findStreetMatch(query, townQuery =>
-          findSimilarTowns(searchPlaces, townQuery),
-        )
-      : undefined);
+    (canBeMisspelt ? findStreetMatch(query, searchSimilarTowns) : undefined);
 
   return match
-    ? [findTownInProvince(searchPlaces, match), match].flatMap(
+    ? [findTownInProvince(searchExactTowns, match), match].flatMap(
         convertToSuggestions,
       )
     : [];
