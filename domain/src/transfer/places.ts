@@ -54,7 +54,10 @@ export function createExactPlaceSearch(places: readonly Place[]): PlaceSearch {
  * Indexes `places` for search as you type. Every word of a query must match by prefix; typos are
  * tried only when nothing does. Exact names come first.
  */
-export function createPlaceSearch(places: readonly Place[], searchExactPlaces = createExactPlaceSearch(places)): PlaceSearch {
+export function createPlaceSearch(
+  places: readonly Place[],
+  searchExactPlaces = createExactPlaceSearch(places),
+): PlaceSearch {
   const index = new MiniSearch({
     fields: ['names', 'context'],
     tokenize: text => normalizeSearchText(text).split(' '),
