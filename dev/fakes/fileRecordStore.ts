@@ -41,7 +41,7 @@ export function createFileRecordStore<
     join(directory, `${encodeURIComponent(id)}.${version}.json`);
 
   /** Version 0 is a record that never existed. A deleted record is stored as `null`. */
-  function readLatest(id: string): { version: number; record?: Entry } {
+  function readLatestVersion(id: string): { version: number; record?: Entry } {
     let version = 0;
     while (existsSync(getPath(id, version + 1))) {
       version += 1;
@@ -56,33 +56,37 @@ export function createFileRecordStore<
     };
   }
 
-  function writeNext<Next extends Entry | null>(
+  function writeNextVersion<NextRecord extends Entry | null>(
     id: string,
-    change: (record: Entry | undefined) => Next,
-  ): Next {
-    const { version, record } = readLatest(id);
-    const next = change(record);
-    return createFileIfAbsent(getPath(id, version + 1), JSON.stringify(next))
-      ? next
-      : writeNext(id, change);
+    change: (record: Entry | undefined) => NextRecord,
+  ): NextRecord {
+    const { version, record } = readLatestVersion(id);
+    const nextRecord = change(record);
+    return createFileIfAbsent(
+      getPath(id, version + 1),
+      JSON.stringify(nextRecord),
+    )
+      ? nextRecord
+      : writeNextVersion(id, change);
   }
 
   function listRecords(filter?: { reference: string }): Entry[] {
     return readdirSync(directory)
       .flatMap(fileName => /^(.+)\.1\.json$/.exec(fileName)?.[1] ?? [])
       .flatMap(
-        encodedId => readLatest(decodeURIComponent(encodedId)).record ?? [],
+        encodedId =>
+          readLatestVersion(decodeURIComponent(encodedId)).record ?? [],
       )
       .filter(record => !filter || record.reference === filter.reference);
   }
 
   return {
-    findRecord: id => Promise.resolve(readLatest(id).record),
+    findRecord: id => Promise.resolve(readLatestVersion(id).record),
     listRecords: filter => Promise.resolve(listRecords(filter)),
     updateRecord: (id, change) =>
-      new Promise(resolve => resolve(writeNext(id, change))),
+      new Promise(resolve => resolve(writeNextVersion(id, change))),
     deleteRecord: id => {
-      writeNext(id, () => null);
+      writeNextVersion(id, () => null);
       return Promise.resolve();
     },
   };

@@ -43,19 +43,19 @@ async function commitWithKnownCounter<Model>(
   document: NewDocument<Model>,
 ): Promise<boolean> {
   const { reference, expiresAt } = locateCounter(context, limit, subject);
-  const known = knownCounters.get(reference.id);
-  const requestCount = (known?.requestCount ?? 0) + 1;
+  const knownVersion = knownCounters.get(reference.id);
+  const requestCount = (knownVersion?.requestCount ?? 0) + 1;
   if (requestCount > limit.maxRequestCount) {
     return false;
   }
 
   const batch = context.database.firestore.batch();
   batch.set(document.reference, document.model);
-  if (known) {
+  if (knownVersion) {
     batch.update(
       reference,
       { requestCount },
-      { lastUpdateTime: known.updateTime },
+      { lastUpdateTime: knownVersion.updateTime },
     );
   } else {
     batch.create(reference, { id: reference.id, requestCount, expiresAt });

@@ -80,18 +80,20 @@ export async function changeTransferTime(
   input: ParsedInput<'changeTransferTime'>,
 ): Promise<TransferBooking> {
   const { bookingId } = input;
-  const rescheduled = await changeTransferBooking(context, bookingId, booking =>
-    rescheduleBooking(context, booking, input),
+  const rescheduledBooking = await changeTransferBooking(
+    context,
+    bookingId,
+    booking => rescheduleBooking(context, booking, input),
   );
 
   // A cancellation between the check and the commit did not find this booking on its flight.
   const cancelledFlight = await findCancelledFlight(
     context.database,
-    rescheduled.trip.flightId,
+    rescheduledBooking.trip.flightId,
   );
   return cancelledFlight
     ? changeTransferBooking(context, bookingId, booking =>
         followFlight(booking, cancelledFlight),
       )
-    : rescheduled;
+    : rescheduledBooking;
 }
