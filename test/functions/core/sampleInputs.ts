@@ -1,4 +1,4 @@
-import { DAY_MS } from '@corsia/domain';
+import { DAY_MS, HOUR_MS } from '@corsia/domain';
 
 import {
   buildBranch,
@@ -53,7 +53,7 @@ export const SAMPLE_INPUTS = {
   requestSignInCode: [{ email, language }],
   verifySignInCode: [{ email, code: '012345', language }],
   requestEmailChange: [{ email }],
-  confirmEmailChange: [{ email, code: '012345' }],
+  confirmEmailChange: [{ email: 'new@example.com', code: '012345' }],
   checkAccountDeletion: [{}],
   deleteAccount: [{}],
 
@@ -80,6 +80,7 @@ export const SAMPLE_INPUTS = {
       },
       payment: { kind: 'saved_card', ...savedCard },
       discountCode: 'FR7END22',
+      expectedPayableCents: 10_670,
     },
   ],
   retryPayment: [{ requestId, bookingId, payment: { kind: 'apple_pay' } }],
@@ -171,14 +172,25 @@ export const SAMPLE_INPUTS = {
   lookUpFlight: [{ flightNumber: 'AZ611', date: '2027-01-14' }],
   createQuote: [transferSearch],
   getQuote: [{ quoteId: 'quote-1' }],
-  submitGroupRequest: [{ requestId, search: transferSearch, note: 'A choir' }],
+  submitGroupRequest: [
+    {
+      requestId,
+      search: { ...transferSearch, passengers: 40 },
+      note: 'A choir',
+    },
+  ],
   changeTransferTime: [
     { bookingId, scheduledAt: NOW_MS + 5 * DAY_MS, flightNumber: 'AZ611' },
   ],
   assignDriver: [{ ...target, driverFirstName: 'Marco', plate: 'GH482KL' }],
   getDriverAccess: [{ bookingId }],
   recordFlightStatus: [
-    { bookingId, status: 'delayed', estimatedArr: NOW_MS, terminal: '1' },
+    {
+      bookingId,
+      status: 'delayed',
+      estimatedArr: transferSearch.scheduledAt + HOUR_MS,
+      terminal: '1',
+    },
   ],
   answerGroupRequest: [
     { groupRequestId: 'group-1', vehicleClass: 'minibus', totalCents: 50_000 },
@@ -189,3 +201,18 @@ export const SAMPLE_INPUTS = {
   setDefaultCard: [savedCard],
   deleteSavedCard: [savedCard],
 };
+
+/** The ends of the paths, such as `createQuote.pickup.airportCode`, of the fields that may be `null` or missing. */
+const NULLISH_FIELDS = [
+  ...['passengerName', 'driverNote', 'discountCode', 'note'],
+  ...['preferredClass', 'eventName', 'estimatedArr', 'terminal'],
+  ...[
+    'createQuote.flightNumber',
+    'search.flightNumber',
+    'changeTransferTime.flightNumber',
+  ],
+  ...['invoiceTaxCode', 'recipientCode', 'pecAddress'],
+  ...['photoUrl', 'photoBase64'],
+];
+export const NULLABLE_FIELDS = [...NULLISH_FIELDS, 'airportCode', 'licence'];
+export const OPTIONAL_FIELDS = [...NULLISH_FIELDS, 'isAirportTransfer'];
